@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { createIntegerSchema, idSchema, nameSchema } from '../schemas.js';
+import { isTimezone } from '../time.js';
+
+export const createChainSchema = z.object({
+  chainId: idSchema,
+  name: nameSchema,
+  ownerName: nameSchema,
+  country: z.string().regex(/^[A-Z]{2}$/),
+  currency: z.string().regex(/^[A-Z]{3}$/),
+});
+
+export const createStoreSchema = z.object({
+  name: nameSchema,
+  openHour: createIntegerSchema({ min: 0, max: 23 }),
+  timezone: z.string().min(1).max(60).refine(isTimezone, 'INVALID_VALUE'),
+});

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { allowBlank, amountSchema, createIntegerSchema, idSchema, nameSchema, timeSchema } from '../schemas.js';
+import { doWindowsOverlap } from './rateWindows.js';
+
+const labelSchema = z.string().trim().min(1).max(16);
+
+export const rateWindowSchema = z.object({
+  weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+  startTime: timeSchema,
+  endTime: timeSchema,
+  rate: amountSchema,
+});
+
+function hasNoOverlap(rateWindows) {
+  return rateWindows.every(
+    (window, index) => !rateWindows.slice(0, index).some((other) => doWindowsOverlap(window, other)),
+  );
+}
+
+export const saveTableTypeSchema = z.object({
+  storeId: idSchema,
+  tableTypeId: idSchema.optional(),
+  name: nameSchema,
+  rateWindows: z.array(rateWindowSchema).max(20).refine(hasNoOverlap, 'WINDOWS_OVERLAP'),
+});
+
+export const createTablesSchema = z.object({
+  storeId: idSchema,
+  prefix: z.string().trim().max(12),
+  firstNumber: createIntegerSchema({ min: 0, max: 999 }),
+  tableCount: createIntegerSchema({ min: 1, max: 100 }),
+  rate: amountSchema,
+  tableTypeId: allowBlank(idSchema),
+});
+
+export const updateTableSchema = z.object({
+  storeId: idSchema,
+  tableId: idSchema,
+  label: labelSchema,
+  rate: amountSchema,
+  tableTypeId: allowBlank(idSchema),
+  active: z.boolean(),
+});
