@@ -1,0 +1,92 @@
+import { isConnectionError, serializeError } from '../api/errors';
+
+const RETRY_DELAY_MS = 3000;
+const MAX_CRASH_COUNT = 3;
+
+function isRetryable(error) {
+  return isConnectionError(error) || error.reason === 'STALE_TOKEN' || error.reason === 'UNAUTHENTICATED';
+}
+
+/**
+ * Replays stored commands in order, one at a time. Their statuses:
+ * - Queued commands go from `pending` to `acknowledged`, or to `rejected` with an `error`.
+ * - Money commands whose reply was lost go from `unconfirmed` to `confirmed` with a `result`, or to `failed`.
+ */
+export function createCommandQueue({ commandLog, api, clock, isOnline }) {
+  let replayPromise = null;
+  let retryTimer = null;
+  let isStopped = false;
+
+  /** Every later command on a bill depends on the one that creates it. */
+  async function rejectWithDependents(command, error) {
+    const dependents = command.createsSession
+      ? commandLog
+          .list('pending')
+          .filter((other) => other !== command && other.input.sessionId === command.input.sessionId)
+      : [];
+    for (const { requestId } of dependents) {
+      await commandLog.update(requestId, { status: 'rejected', error: { reason: 'DEPENDENCY_REJECTED', values: {} } });
+    }
+    await commandLog.update(command.requestId, { status: 'rejected', error: serializeError(error) });
+  }
+
+  /** Resolves to false when the command has to be sent again later. */
+  async function handleFailure(command, error) {
+    if (isRetryable(error)) return false;
+    const crashCount = (command.crashCount ?? 0) + 1;
+    if (error.reason === 'SERVER_ERROR' && crashCount < MAX_CRASH_COUNT) {
+      await commandLog.update(command.requestId, { crashCount });
+      return false;
+    }
+    if (command.status === 'pending') await rejectWithDependents(command, error);
+    else await commandLog.update(command.requestId, { status: 'failed', error: serializeError(error) });
+    return true;
+  }
+
+  async function sendCommand(command) {
+    let result;
+    try {
+      result = await api.executeCommand(command);
+    } catch (error) {
+      return handleFailure(command, error);
+    }
+    const status = command.status === 'pending' ? 'acknowledged' : 'confirmed';
+    await commandLog.update(command.requestId, { status, result, answeredAt: clock.getTime() });
+    return true;
+  }
+
+  function findNextCommand() {
+    return commandLog.list().find(({ status }) => status === 'pending' || status === 'unconfirmed');
+  }
+
+  async function sendWaitingCommands() {
+    clearTimeout(retryTimer);
+    for (let command = findNextCommand(); command && !isStopped && isOnline(); command = findNextCommand()) {
+      if (!(await sendCommand(command))) return;
+    }
+  }
+
+  function scheduleRetry() {
+    replayPromise = null;
+    if (findNextCommand() && !isStopped && isOnline()) retryTimer = setTimeout(replayCommands, RETRY_DELAY_MS);
+  }
+
+  /** Calls that overlap share one replay. */
+  function replayCommands() {
+    replayPromise ??= sendWaitingCommands().finally(scheduleRetry);
+    return replayPromise;
+  }
+
+  return {
+    replayCommands,
+    /** Resolves once the command is stored; it is sent in the background. */
+    async enqueueCommand(command) {
+      await commandLog.add({ ...command, status: 'pending' });
+      replayCommands();
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}

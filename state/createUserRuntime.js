@@ -1,0 +1,105 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { createApi } from '../lib/api/createApi';
+import { createCommandLog } from '../lib/sync/createCommandLog';
+import { createCommandQueue } from '../lib/sync/createCommandQueue';
+import { createSnapshotCache } from '../lib/sync/createSnapshotCache';
+import { createUserStorage } from '../lib/sync/createUserStorage';
+import { recoverInterruptedCommands } from '../lib/sync/submitMoneyCommand';
+import { accountSlice, selectAccountState } from './accountSlice';
+import {
+  applyClockSample,
+  connectionSlice,
+  selectClockOffset,
+  selectIsOnline,
+  setNetworkStatus,
+} from './connectionSlice';
+import { queueSlice, setCommands } from './queueSlice';
+import { invalidateServerQueries, serverQueries } from './serverQueries';
+
+const PERSISTED_SELECTORS = { account: selectAccountState, clockOffsetMs: selectClockOffset };
+
+function createReduxStore(api, { account, clockOffsetMs = 0 }) {
+  return configureStore({
+    reducer: combineSlices(accountSlice, connectionSlice, queueSlice, serverQueries),
+    preloadedState: { account, connection: { offlineSince: null, clockOffsetMs } },
+    // The development checks walk the whole state on each action, which a long queue makes slow.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: api }, immutableCheck: false, serializableCheck: false }).concat(
+        serverQueries.middleware,
+      ),
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}
+
+function persistSettings(reduxStore, storage) {
+  const savedValues = {};
+  return reduxStore.subscribe(() => {
+    for (const [key, selectValue] of Object.entries(PERSISTED_SELECTORS)) {
+      const value = selectValue(reduxStore.getState());
+      if (value !== savedValues[key]) storage.save(key, value);
+      savedValues[key] = value;
+    }
+  });
+}
+
+/** Everything that belongs to one account: its Redux store, API, command queue and cache. Nothing is shared between two. */
+export async function createUserRuntime(services, userId) {
+  const { clock, networkService } = services;
+  const storage = createUserStorage(userId);
+  const [storedCommands, storedSnapshots, settings] = await Promise.all([
+    storage.commands.loadAll(),
+    storage.snapshots.loadAll(),
+    storage.settings.loadAll(),
+  ]);
+
+  const api = createApi(services, { onClockOffset: (sample) => reduxStore.dispatch(applyClockSample(sample)) });
+  const reduxStore = createReduxStore(api, settings);
+  const isOnline = () => selectIsOnline(reduxStore.getState());
+  const commandLog = createCommandLog({
+    storage: storage.commands,
+    storedCommands,
+    clock,
+    onChange: (commands) => reduxStore.dispatch(setCommands(commands)),
+  });
+  const commandQueue = createCommandQueue({ commandLog, api, clock, isOnline });
+  reduxStore.dispatch(setCommands(commandLog.list()));
+  await recoverInterruptedCommands(commandLog);
+
+  function handleNetworkChange(isConnected) {
+    const hasReconnected = isConnected && !isOnline();
+    reduxStore.dispatch(setNetworkStatus({ isOnline: isConnected, deviceTime: clock.getTime() }));
+    if (hasReconnected) reduxStore.dispatch(invalidateServerQueries());
+    commandQueue.replayCommands();
+  }
+
+  /** Replays the queue now, on reconnect and on foreground. Returns a function that stops it. */
+  function startSync() {
+    const stopPersisting = persistSettings(reduxStore, storage.settings);
+    const stopWatchingNetwork = networkService.subscribe(handleNetworkChange);
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      (appState) => appState === 'active' && commandQueue.replayCommands(),
+    );
+    commandQueue.replayCommands();
+    return () => {
+      stopPersisting();
+      stopWatchingNetwork();
+      appStateSubscription.remove();
+      commandQueue.stop();
+    };
+  }
+
+  return {
+    api,
+    reduxStore,
+    commandLog,
+    commandQueue,
+    snapshotCache: createSnapshotCache(storage.snapshots, storedSnapshots),
+    isOnline,
+    /** Server time: the device clock plus the last measured offset. */
+    getNow: () => clock.getTime() + selectClockOffset(reduxStore.getState()),
+    startSync,
+    clearStorage: storage.clear,
+  };
+}
