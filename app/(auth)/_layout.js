@@ -1,0 +1,6 @@
+import { Redirect, Stack } from 'expo-router';
+import { useChainId } from '../../hooks/useChainId';
+
+export default function AuthLayout() {
+  return useChainId() ? <Redirect href="/" /> : <Stack screenOptions={{ headerShown: false }} />;
+}

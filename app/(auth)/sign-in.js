@@ -1,0 +1,5 @@
+import { TableIllustration } from '../../components/ui/TableIllustration';
+
+export default function SignInRoute() {
+  return <TableIllustration />;
+}

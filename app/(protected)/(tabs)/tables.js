@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { AccessGuard } from '../../../components/shell/AccessGuard';
+import { TabHeader } from '../../../components/shell/TabHeader';
+import { Screen } from '../../../components/ui/Screen';
+
+export default function TablesRoute() {
+  const { t } = useTranslation();
+  return (
+    <AccessGuard access="table.operate">
+      <Screen isTab header={<TabHeader title={t('tabs.tables')} />} />
+    </AccessGuard>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { queryTableTypes } from '../../domain/queries/core.js';
+import { useCollection } from '../../hooks/useSubscription';
+import { useStaff } from '../../providers/StaffContext';
+import { AmountField } from '../form/AmountField';
+import { ChoiceField } from '../form/ChoiceField';
+
+export function TablePricingFields() {
+  const { t } = useTranslation();
+  const { store } = useStaff();
+  const tableTypes = useCollection(queryTableTypes({ storeId: store.id })).data ?? [];
+  const typeOptions = [
+    { value: null, label: t('tableSetup.noType') },
+    ...tableTypes.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <>
+      <AmountField name="rate" label={t('tableSetup.hourlyRate')} />
+      {tableTypes.length > 0 && (
+        <ChoiceField
+          name="tableTypeId"
+          label={t('tableSetup.type')}
+          hint={t('tableSetup.typeHint')}
+          options={typeOptions}
+        />
+      )}
+    </>
+  );
+}

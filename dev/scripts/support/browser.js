@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+import sirv from 'sirv';
+import { exportApp } from './exportApp.js';
+import { ROOT_DIRECTORY, SetupError } from './processes.js';
+
+const CHROMIUM_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--no-first-run',
+  '--disable-quic',
+];
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    CHROMIUM_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
+  if (!executablePath) throw new SetupError('Chromium is not on PATH; install it or set CHROMIUM_PATH.');
+  return chromium.launch({ executablePath, args: CHROMIUM_FLAGS });
+}
+
+/** Builds the dev entry for the web, serves it on loopback and starts Chromium. */
+export async function startBrowserApp({ ports, shouldBuild = true }) {
+  if (shouldBuild)
+    await exportApp({ projectDirectory: 'dev', outputName: 'web', cliArguments: ['--platform', 'web', '--no-minify'] });
+  const server = createServer(sirv(path.join(ROOT_DIRECTORY, 'dev/dist/web'), { single: true, dotfiles: true })).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+  const baseURL = `http://127.0.0.1:${server.address().port}`;
+  const browser = await launchChromium();
+
+  return {
+    /** A page with its own storage, signed in as `loginEmail` when that is given. */
+    async openPage({ loginEmail, route = '/', ...contextOptions }) {
+      const context = await browser.newContext({ baseURL, ...contextOptions });
+      await context.addInitScript((settings) => (globalThis.baizeBrowserSettings = settings), { ports, loginEmail });
+      const page = await context.newPage();
+      page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));
+      if (loginEmail) {
+        await page.goto('/');
+        await page.getByTestId('signed-in').waitFor();
+      }
+      if (!loginEmail || route !== '/') await page.goto(route);
+      return page;
+    },
+    async close() {
+      await browser.close();
+      server.close();
+    },
+  };
+}
