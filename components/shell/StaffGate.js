@@ -5,6 +5,7 @@ import { useStaffResource } from '../../hooks/useStaffResource';
 import { useAccount } from '../../providers/AccountProvider';
 import { FormatContext } from '../../providers/FormatContext';
 import { StaffContext } from '../../providers/StaffContext';
+import { PushAlerts } from '../inbox/PushAlerts';
 import { StoreChoiceScreen } from '../setup/StoreChoiceScreen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -45,6 +46,7 @@ export function StaffGate({ children }) {
     <StaffContext value={staff}>
       <FormatContext value={formatSettings}>
         <View testID="signed-in" style={{ flex: 1 }}>
+          <PushAlerts />
           {staff.store ? children : <StoreChoiceScreen />}
         </View>
       </FormatContext>

@@ -1,2 +1,3 @@
-export const commands = {};
-export const queries = {};
+import { reviewRequest } from './reviewRequest.js';
+
+export const commands = { reviewRequest };
