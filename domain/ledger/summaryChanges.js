@@ -14,12 +14,20 @@ function groupCounters(items, getKey, getCounters) {
   return sumCounters(items.map((item) => ({ [getKey(item)]: getCounters(item) })));
 }
 
-function groupByMethod(entry, counterName) {
+function groupByMethod(entry, getCounters) {
   return groupCounters(
     entry.payments,
     (payment) => payment.method,
-    (payment) => ({ [counterName]: toCents(payment.amount) }),
+    (payment) => getCounters(toCents(payment.amount)),
   );
+}
+
+function getRevenueCounters(entry, revenueCents) {
+  return { revenueCents, memberRevenueCents: entry.memberId ? revenueCents : 0 };
+}
+
+function groupRevenueByMethod(entry) {
+  return groupByMethod(entry, (cents) => getRevenueCounters(entry, cents));
 }
 
 function getReceivableChanges(voucherPayments, sign, countChange) {
@@ -36,15 +44,20 @@ function getSaleChanges(entry, countChange) {
   const revenueCents = toCents(entry.amount);
   const bonusSpentCents = toCents(entry.bonusAmount);
   const platformFeeCents = sumCents(voucherPayments, 'amount') - sumCents(voucherPayments, 'settleValue');
+  const cardSpendCents = toCents(sumPayments(entry.payments, 'member_card'));
+  const coachLines = entry.lines.filter((line) => line.kind === 'coach');
   const isReversal = countChange < 0;
   return {
     totals: {
-      revenueCents,
+      ...getRevenueCounters(entry, revenueCents),
       netRevenueCents: revenueCents - bonusSpentCents - platformFeeCents,
       transactionCount: countChange,
-      memberRevenueCents: entry.memberId ? revenueCents : 0,
       memberTransactionCount: entry.memberId ? countChange : 0,
-      cardSpendCents: toCents(sumPayments(entry.payments, 'member_card')),
+      cardSpendCents,
+      cardRefundCents: isReversal ? -cardSpendCents : 0,
+      coachRevenueCents: sumCents(coachLines, 'amount'),
+      coachMinutes: coachLines.reduce((total, line) => total + line.billedMinutes, 0),
+      coachServiceCount: coachLines.length * countChange,
       bonusSpentCents,
       giftLineCents: sumCents(entry.lines, 'giftAmount'),
       couponCents: toCents(entry.couponAmount),
@@ -53,14 +66,14 @@ function getSaleChanges(entry, countChange) {
       reversalCents: isReversal ? -revenueCents : 0,
       reversalCount: isReversal ? 1 : 0,
     },
-    byMethod: groupByMethod(entry, 'revenueCents'),
+    byMethod: groupRevenueByMethod(entry),
     byCategory: groupCounters(
       entry.lines,
       (line) => line.categoryId,
-      (line) => ({ revenueCents: toCents(line.amount), giftLineCents: toCents(line.giftAmount) }),
+      (line) => ({ ...getRevenueCounters(entry, toCents(line.amount)), giftLineCents: toCents(line.giftAmount) }),
     ),
     byCoach: groupCounters(
-      entry.lines.filter((line) => line.kind === 'coach'),
+      coachLines,
       (line) => line.refId,
       (line) => ({ revenueCents: toCents(line.amount), billedMinutes: line.billedMinutes, serviceCount: countChange }),
     ),
@@ -75,14 +88,14 @@ function getTopupChanges(entry, countChange) {
       topupCount: countChange,
       bonusGrantedCents: toCents(entry.bonusAmount),
     },
-    byMethod: groupByMethod(entry, 'topupCents'),
+    byMethod: groupByMethod(entry, (topupCents) => ({ topupCents })),
   };
 }
 
 const CHANGES_BY_KIND = {
   settle: (entry) => getSaleChanges(entry, 1),
   reversal: (entry) => getSaleChanges(entry, -1),
-  correction: (entry) => ({ byMethod: groupByMethod(entry, 'revenueCents') }),
+  correction: (entry) => ({ byMethod: groupRevenueByMethod(entry) }),
   write_off: (entry) => ({ totals: { writeOffCents: toCents(entry.amount), writeOffCount: 1 } }),
   topup: (entry) => getTopupChanges(entry, 1),
   topup_refund: (entry) => getTopupChanges(entry, -1),
