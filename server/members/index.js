@@ -1,2 +1,19 @@
-export const commands = {};
-export const queries = {};
+import { adjustBalance, adjustPoints } from './adjustmentCommands.js';
+import { exchangeBalance } from './exchangeBalance.js';
+import { createMember, removeMemberPin, setMemberPin, updateMember } from './profileCommands.js';
+import { deleteTier, saveTier } from './tierCommands.js';
+import { refundTopup, topUpMember } from './topupCommands.js';
+
+export const commands = {
+  createMember,
+  updateMember,
+  setMemberPin,
+  removeMemberPin,
+  topUpMember,
+  refundTopup,
+  exchangeBalance,
+  adjustBalance,
+  adjustPoints,
+  saveTier,
+  deleteTier,
+};
