@@ -1,0 +1,34 @@
+export function queryGoods() {
+  return { path: 'goods' };
+}
+
+export function queryCategories() {
+  return { path: 'categories' };
+}
+
+export function queryWarehouses({ storeId } = {}) {
+  return { path: 'warehouses', where: [['storeId', '==', storeId]] };
+}
+
+export function queryStockLevels({ storeId, warehouseId }) {
+  return {
+    path: 'stockLevels',
+    where: [
+      ['storeId', '==', storeId],
+      ['warehouseId', '==', warehouseId],
+    ],
+  };
+}
+
+/** A transfer between two stores is listed in both. */
+export function queryStockMoves({ storeId, goodsId, kind }) {
+  return {
+    path: 'stockMoves',
+    where: [
+      ['storeIds', 'array-contains', storeId],
+      ['goodsId', '==', goodsId],
+      ['kind', '==', kind],
+    ],
+    orderBy: [['at', 'desc']],
+  };
+}

@@ -1,0 +1,48 @@
+import { DomainError } from '../../domain/errors.js';
+import { buildPriceHistory } from '../../domain/stock/goodsPrices.js';
+import { getPinyinInitials } from '../core/searchTerms.js';
+
+/** Holds `{ goodsId }`, and makes a barcode unique in the chain. */
+export function getBarcodePath(barcode) {
+  return `goodsBarcodes/${barcode}`;
+}
+
+/** Holds `{ cost }`. It is apart from the goods document, which cashiers read. */
+export function getGoodsCostPath(goodsId) {
+  return `goodsCosts/${goodsId}`;
+}
+
+export async function assertBarcodeUnused({ documents }, { barcode, goodsId }) {
+  const reservation = barcode && (await documents.get(getBarcodePath(barcode)));
+  if (!reservation || reservation.goodsId === goodsId) return;
+  const { name } = await documents.getRequired(`goods/${reservation.goodsId}`);
+  throw new DomainError('BARCODE_TAKEN', `barcode ${barcode} belongs to goods ${reservation.goodsId}`, {
+    field: 'barcode',
+    name,
+  });
+}
+
+/**
+ * Writes goods with its barcode and price history, and reads nothing. `fields` is the output of `saveGoodsSchema`; an
+ * undefined `cost` keeps the stored one. `previous` is the stored document, or null for new goods. The caller has
+ * checked the category and the barcode.
+ */
+export function writeGoods({ documents, now }, { goodsId, previous, fields }) {
+  const { name, categoryId, price, memberPrice, warnLevel, barcode, cost, tracksStock, active } = fields;
+  documents.set(`goods/${goodsId}`, {
+    name,
+    pinyinInitials: getPinyinInitials(name),
+    categoryId,
+    price,
+    memberPrice,
+    priceHistory: previous ? buildPriceHistory(previous, fields, now) : [],
+    warnLevel,
+    barcode,
+    tracksStock,
+    active,
+  });
+  if (cost !== undefined) documents.set(getGoodsCostPath(goodsId), { cost });
+  if (previous?.barcode === barcode) return;
+  if (previous?.barcode) documents.delete(getBarcodePath(previous.barcode));
+  if (barcode) documents.create(getBarcodePath(barcode), { goodsId });
+}
