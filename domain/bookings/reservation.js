@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '../time.js';
+
+export const MIN_RESERVATION_MINUTES = 15;
+export const MAX_RESERVATION_MINUTES = 12 * 60;
+export const RESERVATION_DURATIONS = [60, 90, 120, 180, 240];
+export const MAX_ADVANCE_DAY_COUNT = 90;
+
+/** How long after its start a reservation can still be made, and still shows on its table. */
+export const RESERVATION_GRACE_MS = 30 * MINUTE_MS;
+
+/** A period is `{ startAt, endAt }`, end exclusive, so one may start at the instant at which another ends. */
+export function doPeriodsOverlap(left, right) {
+  return left.startAt < right.endAt && right.startAt < left.endAt;
+}
+
+/** The next awaited reservation of each table, by table id. `reservations` are in order of `startAt`. */
+export function mapNextReservations(reservations, now) {
+  const awaitedReservations = reservations.filter(
+    ({ status, startAt, endAt }) => status === 'booked' && now < Math.min(endAt, startAt + RESERVATION_GRACE_MS),
+  );
+  return Object.fromEntries(awaitedReservations.reverse().map((reservation) => [reservation.tableId, reservation]));
+}
