@@ -75,5 +75,10 @@ export const saveTierSchema = z.object({
 
 export const deleteTierSchema = z.object({ tierId: idSchema });
 
-export const visitCursorSchema = z.object({ isArchived: z.boolean(), position: cursorSchema }).nullish();
-export const listMemberVisitsSchema = z.object({ memberId: idSchema, cursor: visitCursorSchema });
+export const getSessionMemberSchema = z.object({ memberId: idSchema });
+export const listMemberVisitsSchema = z.object({ memberId: idSchema, cursor: cursorSchema });
+
+export const enterPinSchema = z.object({ pin: pinSchema });
+export const choosePinSchema = z
+  .object({ pin: pinSchema, repeatedPin: z.string().trim() })
+  .refine(({ pin, repeatedPin }) => pin === repeatedPin, { path: ['repeatedPin'], message: 'PIN_MISMATCH' });

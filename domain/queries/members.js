@@ -18,13 +18,16 @@ export function queryMemberCardChanges({ memberId }) {
   return { path: 'cardChanges', where: [['memberId', '==', memberId]], orderBy: [['sequence', 'desc']] };
 }
 
-export function queryMemberSessions({ memberId }) {
+export function queryMemberVisits({ memberId }) {
   return {
-    path: 'sessions',
+    path: 'ledgerEntries',
     where: [
       ['memberId', '==', memberId],
-      ['status', '==', 'settled'],
+      ['kind', 'in', ['settle', 'reversal']],
     ],
-    orderBy: [['endedAt', 'desc']],
+    orderBy: [
+      ['businessDate', 'desc'],
+      ['at', 'desc'],
+    ],
   };
 }

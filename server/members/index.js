@@ -1,5 +1,6 @@
 import { adjustBalance, adjustPoints } from './adjustmentCommands.js';
 import { exchangeBalance } from './exchangeBalance.js';
+import { getSessionMember, listMemberVisits } from './memberQueries.js';
 import { createMember, removeMemberPin, setMemberPin, updateMember } from './profileCommands.js';
 import { deleteTier, saveTier } from './tierCommands.js';
 import { refundTopup, topUpMember } from './topupCommands.js';
@@ -17,3 +18,5 @@ export const commands = {
   saveTier,
   deleteTier,
 };
+
+export const queries = { getSessionMember, listMemberVisits };

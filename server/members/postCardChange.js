@@ -1,6 +1,6 @@
 import { DomainError } from '../../domain/errors.js';
 import { addToBalances, isOverdrawn } from '../../domain/members/cardBalance.js';
-import { ZERO_AMOUNT } from '../../domain/money.js';
+import { toCents, ZERO_AMOUNT } from '../../domain/money.js';
 import { buildSearchTerms } from '../core/searchTerms.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 
@@ -44,7 +44,11 @@ export function postCardChange(
     searchTerms: [...new Set([...member.searchTerms, ...buildSearchTerms([user.name])])],
   };
   documents.create(`cardChanges/${id}`, cardChange);
-  documents.update(`members/${member.id}`, { ...balances, cardChangeCount: cardChange.sequence });
+  documents.update(`members/${member.id}`, {
+    ...balances,
+    balanceCents: toCents(balances.balance),
+    cardChangeCount: cardChange.sequence,
+  });
   return { ...cardChange, id };
 }
 

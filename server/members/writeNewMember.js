@@ -27,6 +27,7 @@ export function writeNewMember(
     phone,
     tierId: findTier(tiers, lifetimeSpend)?.id ?? null,
     balance: ZERO_AMOUNT,
+    balanceCents: 0,
     bonusBalance: ZERO_AMOUNT,
     cardChangeCount: 0,
     points,
