@@ -1,2 +1,1 @@
-export const commands = {};
-export const queries = {};
+export { sessionCommands as commands } from './sessionCommands.js';
