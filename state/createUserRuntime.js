@@ -62,7 +62,13 @@ export async function createUserRuntime(services, userId) {
     clock,
     onChange: (commands) => reduxStore.dispatch(setCommands(commands)),
   });
-  const commandQueue = createCommandQueue({ commandLog, api, clock, isOnline });
+  const commandQueue = createCommandQueue({
+    commandLog,
+    api,
+    clock,
+    isOnline,
+    runExclusively: storage.commands.runExclusively,
+  });
   reduxStore.dispatch(setCommands(commandLog.list()));
   await recoverInterruptedCommands(commandLog);
 
@@ -77,6 +83,7 @@ export async function createUserRuntime(services, userId) {
   function startSync() {
     const stopPersisting = persistSettings(reduxStore, storage.settings);
     const stopWatchingNetwork = networkService.subscribe(handleNetworkChange);
+    const stopWatchingTabs = storage.commands.subscribe(() => commandLog.reload().then(commandQueue.replayCommands));
     const appStateSubscription = AppState.addEventListener(
       'change',
       (appState) => appState === 'active' && commandQueue.replayCommands(),
@@ -85,6 +92,7 @@ export async function createUserRuntime(services, userId) {
     return () => {
       stopPersisting();
       stopWatchingNetwork();
+      stopWatchingTabs();
       appStateSubscription.remove();
       commandQueue.stop();
     };

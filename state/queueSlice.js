@@ -16,6 +16,8 @@ function createStatusSelector(statuses) {
 }
 
 export const selectPendingCommands = createStatusSelector(['pending']);
+/** Commands that the last snapshot may not include yet. */
+export const selectProjectedCommands = createStatusSelector(['pending', 'acknowledged']);
 export const selectRejectedCommands = createStatusSelector(['rejected']);
 /** Money commands whose reply was lost, until the user has seen how they ended. */
 export const selectInterruptedCommands = createStatusSelector(['unconfirmed', 'confirmed', 'failed']);

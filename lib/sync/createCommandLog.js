@@ -1,9 +1,15 @@
+import stringify from 'fast-json-stable-stringify';
+
+function sortBySequence(commandsById) {
+  return Object.values(commandsById).sort((left, right) => left.sequence - right.sequence);
+}
+
 /**
  * The device's stored commands in creation order, each `{ requestId, commandName, input, status, sequence, ... }`.
  * A change is stored before `onChange` shows it, and changes apply one at a time.
  */
 export function createCommandLog({ storage, storedCommands, clock, onChange }) {
-  let commands = Object.values(storedCommands).sort((left, right) => left.sequence - right.sequence);
+  let commands = sortBySequence(storedCommands);
   let lastChange = Promise.resolve();
 
   function applyChange(change) {
@@ -24,10 +30,22 @@ export function createCommandLog({ storage, storedCommands, clock, onChange }) {
     update: (requestId, changes) =>
       applyChange(async () => {
         const command = commands.find((candidate) => candidate.requestId === requestId);
-        if (!command) return;
+        // Saving a command that another tab has removed would bring it back.
+        if (!command || !(await storage.has(requestId))) {
+          commands = commands.filter((candidate) => candidate !== command);
+          return;
+        }
         const updatedCommand = { ...command, ...changes };
         await storage.save(requestId, updatedCommand);
         commands = commands.map((candidate) => (candidate === command ? updatedCommand : candidate));
+      }),
+    /** Reads what other tabs have stored. An unchanged command keeps its object identity. */
+    reload: () =>
+      applyChange(async () => {
+        const knownCommands = new Map(commands.map((command) => [stringify(command), command]));
+        commands = sortBySequence(await storage.loadAll()).map(
+          (command) => knownCommands.get(stringify(command)) ?? command,
+        );
       }),
     remove: (requestId) =>
       applyChange(async () => {

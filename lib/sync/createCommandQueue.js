@@ -1,4 +1,4 @@
-import { isConnectionError, serializeError } from '../api/errors';
+import { isConnectionError, serializeError } from '../api/errors.js';
 
 const RETRY_DELAY_MS = 3000;
 const MAX_CRASH_COUNT = 3;
@@ -11,8 +11,9 @@ function isRetryable(error) {
  * Replays stored commands in order, one at a time. Their statuses:
  * - Queued commands go from `pending` to `acknowledged`, or to `rejected` with an `error`.
  * - Money commands whose reply was lost go from `unconfirmed` to `confirmed` with a `result`, or to `failed`.
+ * `runExclusively(callback)` keeps other browser tabs from replaying at the same time.
  */
-export function createCommandQueue({ commandLog, api, clock, isOnline }) {
+export function createCommandQueue({ commandLog, api, clock, isOnline, runExclusively }) {
   let replayPromise = null;
   let retryTimer = null;
   let isStopped = false;
@@ -60,7 +61,8 @@ export function createCommandQueue({ commandLog, api, clock, isOnline }) {
   }
 
   async function sendWaitingCommands() {
-    clearTimeout(retryTimer);
+    // Another tab may have sent or discarded commands while this one waited for the lock.
+    await commandLog.reload();
     for (let command = findNextCommand(); command && !isStopped && isOnline(); command = findNextCommand()) {
       if (!(await sendCommand(command))) return;
     }
@@ -73,7 +75,11 @@ export function createCommandQueue({ commandLog, api, clock, isOnline }) {
 
   /** Calls that overlap share one replay. */
   function replayCommands() {
-    replayPromise ??= sendWaitingCommands().finally(scheduleRetry);
+    if (!findNextCommand() || isStopped || !isOnline()) return replayPromise;
+    clearTimeout(retryTimer);
+    replayPromise ??= runExclusively(sendWaitingCommands)
+      .catch((error) => console.warn('command log could not be read or written; the replay will be retried', error))
+      .finally(scheduleRetry);
     return replayPromise;
   }
 

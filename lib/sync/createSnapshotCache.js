@@ -32,7 +32,8 @@ export function createSnapshotCache(storage, storedSnapshots) {
       if (byteCount > MAX_ENTRY_BYTES) return storage.remove(key);
       entries.set(key, { snapshot, byteCount });
       await evictOverflow();
-      return storage.save(key, snapshot);
+      // A newer snapshot may have been saved during the eviction.
+      return entries.get(key)?.snapshot === snapshot ? storage.save(key, snapshot) : undefined;
     },
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { runWithTabLock, subscribeToOtherTabs } from './browserTabs';
 
 /** JSON entries of one user, in named sections. Each entry has its own key, so two browser tabs overwrite nothing. */
 export function createUserStorage(userId) {
@@ -21,7 +22,10 @@ export function createUserStorage(userId) {
       async save(key, value) {
         if (!isCleared) await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
       },
+      has: async (key) => (await AsyncStorage.getItem(prefix + key)) !== null,
       remove: (key) => AsyncStorage.removeItem(prefix + key),
+      runExclusively: (callback) => runWithTabLock(prefix, callback),
+      subscribe: (onChange) => subscribeToOtherTabs(prefix, onChange),
     };
   }
 

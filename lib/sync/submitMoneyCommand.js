@@ -1,6 +1,6 @@
 import { omitSecrets } from '../../domain/commands.js';
 import { DomainError } from '../../domain/errors.js';
-import { isConnectionError } from '../api/errors';
+import { isConnectionError } from '../api/errors.js';
 
 /**
  * Sends a command that moves money. It is stored first, so that if the reply is lost or the app is killed the queue
