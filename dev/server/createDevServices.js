@@ -1,7 +1,25 @@
 import { createBaseServices } from '../../server/services/createBaseServices.js';
+import { createPasswordService } from '../../server/services/createPasswordService.js';
+import { createFakeEmailService } from '../fakes/createFakeEmailService.js';
 import { createFakePushService } from '../fakes/createFakePushService.js';
+import { createFakeSmsService } from '../fakes/createFakeSmsService.js';
+
+function getEmulatorPasswordSettings() {
+  return {
+    baseUrl: `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`,
+    apiKey: 'emulator',
+  };
+}
 
 export function createDevServices(app) {
   const baseServices = createBaseServices(app);
-  return { ...baseServices, pushService: createFakePushService(baseServices.firestore), isAllowedOwner: () => true };
+  const { firestore } = baseServices;
+  return {
+    ...baseServices,
+    emailService: createFakeEmailService(firestore),
+    smsService: createFakeSmsService(firestore),
+    pushService: createFakePushService(firestore),
+    passwordService: createPasswordService(getEmulatorPasswordSettings),
+    isAllowedOwner: () => true,
+  };
 }

@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { createIntegerSchema, idSchema, nameSchema } from '../schemas.js';
 import { isTimezone } from '../time.js';
 
-export const createChainSchema = z.object({
-  chainId: idSchema,
+const chainShape = {
   name: nameSchema,
-  ownerName: nameSchema,
   country: z.string().regex(/^[A-Z]{2}$/),
   currency: z.string().regex(/^[A-Z]{3}$/),
+};
+
+export const createChainSchema = z.object({ chainId: idSchema, ownerName: nameSchema, ...chainShape });
+
+export const updateChainSchema = z.object({
+  ...chainShape,
+  discountLimitPct: createIntegerSchema({ min: 0, max: 100 }),
 });
 
 export const createStoreSchema = z.object({
@@ -15,3 +20,7 @@ export const createStoreSchema = z.object({
   openHour: createIntegerSchema({ min: 0, max: 23 }),
   timezone: z.string().min(1).max(60).refine(isTimezone, 'INVALID_VALUE'),
 });
+
+export const updateStoreSchema = createStoreSchema.extend({ storeId: idSchema, active: z.boolean() });
+
+export const storeIdSchema = z.object({ storeId: idSchema });

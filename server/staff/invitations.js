@@ -1,0 +1,85 @@
+import { isEmail } from '../../domain/accounts/identifier.js';
+import { DomainError } from '../../domain/errors.js';
+import { queryInvitations, queryUsers } from '../../domain/queries/staff.js';
+import { invitationIdSchema, inviteStaffSchema, listStaffSchema } from '../../domain/staff/schemas.js';
+import { coversAccess, INVITATION_LIFETIME_DAYS, isInvitationValid } from '../../domain/staff/staffRules.js';
+import { DAY_MS } from '../../domain/time.js';
+import { hashKey } from '../accounts/hashKey.js';
+import { MESSAGE_TEXTS } from '../accounts/messageTexts.js';
+import { consumeRateLimits } from '../accounts/rateLimits.js';
+import { assertReachable, sendMessage } from '../accounts/sendMessage.js';
+import { getInvitationLookupPath } from './invitationPaths.js';
+import { assertCoversAccess, loadGrantedAccess } from './staffAccess.js';
+
+const MAX_LISTED_INVITATIONS = 200;
+
+async function assertNotOnStaff({ documents }, identifier) {
+  const [staffUser] = await documents.list(
+    queryUsers(isEmail(identifier) ? { email: identifier } : { phone: identifier }),
+  );
+  if (staffUser) {
+    throw new DomainError('ALREADY_ON_STAFF', `identifier belongs to user ${staffUser.id}`, { field: 'identifier' });
+  }
+}
+
+/** Inviting an identifier again replaces its invitation and sends the message again. */
+async function handleInviteStaff(context, { identifier, name, roleId, storeIds }) {
+  const { documents, services, chainId, user, now } = context;
+  assertReachable(services, identifier);
+  const access = await loadGrantedAccess(context, { roleId, storeIds });
+  await assertNotOnStaff(context, identifier);
+  const invitationId = hashKey(identifier);
+  const earlierInvitation = await documents.get(`invitations/${invitationId}`);
+  if (earlierInvitation) assertCoversAccess(user, earlierInvitation);
+  await consumeRateLimits(documents, { invitationsBySender: user.id }, now);
+
+  documents.set(`invitations/${invitationId}`, { identifier, name, ...access, invitedBy: user.id, sentAt: now });
+  documents.set(getInvitationLookupPath(invitationId), {
+    chainId,
+    expiresAt: new Date(now + INVITATION_LIFETIME_DAYS * DAY_MS),
+  });
+  return { invitationId };
+}
+
+async function sendInvitation({ documents, services, auth }, { identifier, language }, result) {
+  const [chain, inviter] = await documents.getAll(['', `users/${auth.uid}`]);
+  const message = MESSAGE_TEXTS[language].buildInvitationMessage({
+    inviterName: inviter.name,
+    chainName: chain.name,
+    identifier,
+  });
+  return { ...result, isDelivered: await sendMessage(services, identifier, message) };
+}
+
+async function handleCancelInvitation({ documents, user, auditDetails }, { invitationId }) {
+  const invitation = await documents.getRequired(`invitations/${invitationId}`);
+  assertCoversAccess(user, invitation);
+  auditDetails.name = invitation.name;
+  documents.delete(`invitations/${invitationId}`);
+}
+
+async function handleListInvitations({ documents, user, now }, { storeId }) {
+  const invitations = (await documents.list({ ...queryInvitations(), limit: MAX_LISTED_INVITATIONS })).filter(
+    (invitation) =>
+      coversAccess(user, invitation) && (!storeId || invitation.allStores || invitation.storeIds.includes(storeId)),
+  );
+  const [inviters, roles] = await Promise.all([
+    documents.getAll(invitations.map(({ invitedBy }) => `users/${invitedBy}`)),
+    documents.getAll(invitations.map(({ roleId }) => `roles/${roleId}`)),
+  ]);
+  return {
+    items: invitations.map((invitation, index) => ({
+      ...invitation,
+      isValid: isInvitationValid({ invitation, inviter: inviters[index], role: roles[index], now }),
+    })),
+  };
+}
+
+export const inviteStaff = {
+  access: 'staff.manage',
+  schema: inviteStaffSchema,
+  handler: handleInviteStaff,
+  complete: sendInvitation,
+};
+export const cancelInvitation = { access: 'staff.manage', schema: invitationIdSchema, handler: handleCancelInvitation };
+export const listInvitations = { access: 'staff.manage', schema: listStaffSchema, handler: handleListInvitations };
