@@ -1,2 +1,3 @@
-export const commands = {};
-export const queries = {};
+import { saveCoach } from './saveCoach.js';
+
+export const commands = { saveCoach };

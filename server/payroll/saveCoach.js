@@ -1,0 +1,18 @@
+import { toCents } from '../../domain/money.js';
+import { saveCoachSchema } from '../../domain/payroll/schemas.js';
+import { queryStores } from '../../domain/queries/core.js';
+
+/** `isOffered` keeps the choice made here while the user is deactivated; `active` is what the counter reads. */
+async function handleSaveCoach({ documents }, { userId, rate, active }) {
+  const user = await documents.getRequired(`users/${userId}`);
+  const storeIds = user.allStores ? (await documents.list(queryStores())).map((store) => store.id) : user.storeIds;
+  documents.set(`coaches/${userId}`, {
+    name: user.name,
+    storeIds,
+    rateCentsPerHour: toCents(rate),
+    isOffered: active,
+    active: active && user.active,
+  });
+}
+
+export const saveCoach = { access: 'payroll.manage', schema: saveCoachSchema, handler: handleSaveCoach };
