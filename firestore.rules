@@ -145,6 +145,12 @@ service cloud.firestore {
     match /insights/{insightId} {
       allow read: if canReadInStore(['insight.view']);
     }
+    match /distributions/{distributionId} {
+      allow read: if canReadInStore(['report.view']);
+    }
+    match /financeSettings/{storeId} {
+      allow read: if hasAnyPermission(['payroll.manage']) && hasStore(storeId);
+    }
     match /imports/{importId} {
       allow read: if isSubject();
     }

@@ -47,7 +47,13 @@ export function StaffGate({ children }) {
       <FormatContext value={formatSettings}>
         <View testID="signed-in" style={{ flex: 1 }}>
           <PushAlerts />
-          {staff.store ? children : <StoreChoiceScreen />}
+          {staff.store ? (
+            children
+          ) : (
+            <View testID="store-picker" style={{ flex: 1 }}>
+              <StoreChoiceScreen />
+            </View>
+          )}
         </View>
       </FormatContext>
     </StaffContext>

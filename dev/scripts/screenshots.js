@@ -21,7 +21,7 @@ const OPTIONS = {
 };
 
 /**
- * Each file in dev/scenes/ exports `scenes`, an array of `{ name, login, route, prepare, width, isLoading }`.
+ * Each file in dev/scenes/ exports `scenes`, an array of `{ name, login, route, prepare, width, isLoading, choosesStore }`.
  * `login` is a key of DEMO_STAFF; it and `route` may be an async function of the demo chain, where `login` returns an
  * e-mail address. `prepare(page, demo)` drives the English screen into the state to capture.
  */
@@ -46,6 +46,7 @@ async function captureScene(app, demo, scene, { language, width }) {
   const page = await app.openPage({
     loginEmail: typeof scene.login === 'function' ? await scene.login(demo) : DEMO_STAFF[scene.login]?.email,
     route: typeof scene.route === 'function' ? await scene.route(demo) : scene.route,
+    choosesStore: scene.choosesStore,
     viewport: { width: viewportWidth, height: 844 },
   });
   try {

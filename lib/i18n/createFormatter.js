@@ -40,6 +40,7 @@ export function createFormatter({ t, language, currency, timezone }) {
     formatSignedMoney: (amount) => `${toPlusSign(amount)}${formatMoney(amount)}`,
     formatCents: (cents = 0) => formatMoney(fromCents(cents)),
     formatRate: (centsPerHour) => t('common.perHour', { amount: formatMoney(fromCents(centsPerHour)) }),
+    formatPercent: (percent) => `${Number(percent)}%`,
     formatCount: (count = 0) => groupDigits(String(count)),
     formatDate,
     formatDateRange: ({ startDate, endDate }) =>

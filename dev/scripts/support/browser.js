@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import sirv from 'sirv';
+import { DEMO_STORE_NAMES } from '../../demo/demoStaff.js';
 import { exportApp } from './exportApp.js';
 import { ROOT_DIRECTORY, SetupError } from './processes.js';
 
@@ -25,6 +26,19 @@ export function launchChromium() {
   return chromium.launch({ executablePath, args: CHROMIUM_FLAGS });
 }
 
+/** A user with several stores meets the store picker first. */
+async function chooseFirstStore(page) {
+  if ((await page.getByTestId('store-picker').count()) === 0) return;
+  for (const storeName of Object.values(DEMO_STORE_NAMES)) {
+    const storeButton = page.getByRole('button', { name: storeName });
+    if ((await storeButton.count()) > 0) {
+      await storeButton.first().click();
+      await page.getByRole('tablist').waitFor();
+      return;
+    }
+  }
+}
+
 /** Builds the dev entry for the web, serves it on loopback and starts Chromium. */
 export async function startBrowserApp({ ports, shouldBuild = true }) {
   if (shouldBuild)
@@ -39,7 +53,7 @@ export async function startBrowserApp({ ports, shouldBuild = true }) {
 
   return {
     /** A page with its own storage, signed in as `loginEmail` when that is given. */
-    async openPage({ loginEmail, route = '/', ...contextOptions }) {
+    async openPage({ loginEmail, route = '/', choosesStore = true, ...contextOptions }) {
       const context = await browser.newContext({ baseURL, ...contextOptions });
       await context.addInitScript((settings) => (globalThis.baizeBrowserSettings = settings), { ports, loginEmail });
       const page = await context.newPage();
@@ -47,6 +61,7 @@ export async function startBrowserApp({ ports, shouldBuild = true }) {
       if (loginEmail) {
         await page.goto('/');
         await page.getByTestId('signed-in').waitFor();
+        if (choosesStore) await chooseFirstStore(page);
       }
       if (!loginEmail || route !== '/') await page.goto(route);
       return page;
