@@ -1,0 +1,73 @@
+import { HOUR_MS, MINUTE_MS } from '../time.js';
+
+/** After this long, a clock-in counts as a missed clock-out and the next punch starts a new shift. */
+export const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
+/** Punches further apart than this never form a shift, also after a correction. */
+export const MAX_SHIFT_MS = 24 * HOUR_MS;
+
+export function isOnShift(latestPunch, now) {
+  return latestPunch?.type === 'in' && now - latestPunch.at < RUNNING_SHIFT_LIMIT_MS;
+}
+
+/** The difference of the two `HH:mm` times that the staff member sees. */
+export function countShiftMinutes(startAt, endAt) {
+  return Math.max(0, Math.floor(endAt / MINUTE_MS) - Math.floor(startAt / MINUTE_MS));
+}
+
+function toPunchSummary({ id, type, at, source }) {
+  return { id, type, at, source };
+}
+
+function buildShift(status, clockIn, clockOut) {
+  const { id, userId, userName, storeId, businessDate } = clockIn ?? clockOut;
+  return {
+    id,
+    userId,
+    userName,
+    storeId,
+    date: businessDate,
+    status,
+    clockIn: clockIn && toPunchSummary(clockIn),
+    clockOut: clockOut && toPunchSummary(clockOut),
+    minutes: status === 'complete' ? countShiftMinutes(clockIn.at, clockOut.at) : 0,
+  };
+}
+
+function pairUserPunches(punches, now) {
+  const shifts = [];
+  for (let index = 0; index < punches.length; index += 1) {
+    const [punch, nextPunch] = [punches[index], punches[index + 1]];
+    if (punch.type === 'out') {
+      shifts.push(buildShift('missing_in', null, punch));
+    } else if (nextPunch?.type === 'out' && nextPunch.at - punch.at <= MAX_SHIFT_MS) {
+      shifts.push(buildShift('complete', punch, nextPunch));
+      index += 1;
+    } else {
+      shifts.push(buildShift(!nextPunch && isOnShift(punch, now) ? 'running' : 'missing_out', punch, null));
+    }
+  }
+  return shifts;
+}
+
+/**
+ * Pairs the punches of any number of users into shifts, each user's in order of time. A shift has the business date
+ * of its first punch and the status 'complete', 'running', 'missing_in' or 'missing_out'.
+ */
+export function pairPunches(punches, now) {
+  const sortedPunches = [...punches].sort((left, right) => left.at - right.at);
+  const userIds = [...new Set(sortedPunches.map((punch) => punch.userId))];
+  return userIds.flatMap((userId) =>
+    pairUserPunches(
+      sortedPunches.filter((punch) => punch.userId === userId),
+      now,
+    ),
+  );
+}
+
+export function isMissingPunch(shift) {
+  return shift.status === 'missing_in' || shift.status === 'missing_out';
+}
+
+export function sumShiftMinutes(shifts) {
+  return shifts.reduce((total, shift) => total + shift.minutes, 0);
+}

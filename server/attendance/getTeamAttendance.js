@@ -1,0 +1,42 @@
+import { storeSchema } from '../../domain/attendance/schemas.js';
+import { isMissingPunch, pairPunches, sumShiftMinutes } from '../../domain/attendance/shifts.js';
+import { queryActiveStoreUsers, queryLeaveRequests, queryPunches } from '../../domain/queries/attendance.js';
+import { addDays, addMonths, getMonth, getMonthRange, getStoreDate } from '../../domain/time.js';
+import { collectDocuments } from '../core/collectDocuments.js';
+
+function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
+  const userShifts = shifts.filter((shift) => shift.userId === id);
+  const leave = leaveRequests.find(({ userId, payload }) => userId === id && payload.startDate <= today)?.payload;
+  return {
+    id,
+    name,
+    runningShift: userShifts.find((shift) => shift.status === 'running') ?? null,
+    lastShift: userShifts.findLast((shift) => shift.status === 'complete') ?? null,
+    leaveEndDate: leave?.endDate ?? null,
+    monthMinutes: sumShiftMinutes(userShifts.filter((shift) => getMonth(shift.date) === getMonth(today))),
+  };
+}
+
+/** Missed punches are listed from the start of last month, the period that payroll has yet to finalise. */
+async function handleGetTeamAttendance({ documents, store, now }) {
+  const today = getStoreDate(store, now);
+  const { startDate } = getMonthRange(addMonths(getMonth(today), -1));
+  const [users, punches, leaveRequests] = await Promise.all([
+    documents.list(queryActiveStoreUsers({ storeId: store.id })),
+    collectDocuments(documents, queryPunches({ storeId: store.id, startDate: addDays(startDate, -1), endDate: today })),
+    documents.list(queryLeaveRequests({ statuses: ['approved'], startDate: today })),
+  ]);
+  const shifts = pairPunches(punches, now).filter((shift) => shift.date >= startDate);
+  // The owner is assigned to no store, and appears while on shift.
+  const visitingUsers = shifts
+    .filter(({ status, userId }) => status === 'running' && !users.some((user) => user.id === userId))
+    .map(({ userId, userName }) => ({ id: userId, name: userName }));
+  return {
+    members: [...users, ...visitingUsers]
+      .map((user) => buildTeamMember(user, { shifts, leaveRequests, today }))
+      .sort((left, right) => left.name.localeCompare(right.name)),
+    missedShifts: shifts.filter(isMissingPunch).sort((left, right) => right.date.localeCompare(left.date)),
+  };
+}
+
+export const getTeamAttendance = { access: 'staff.manage', schema: storeSchema, handler: handleGetTeamAttendance };
