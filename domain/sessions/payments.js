@@ -1,6 +1,8 @@
 import { compareAmounts, isPositiveAmount, sumAmounts } from '../money.js';
 
 export const PAYMENT_METHODS = ['cash', 'mobile', 'member_card', 'voucher'];
+/** Methods that only record a payment, so that one can be corrected to the other in place. */
+export const CORRECTABLE_METHODS = ['cash', 'mobile'];
 
 const STORED_AMOUNT = /^\d{1,7}\.\d{2}$/;
 
