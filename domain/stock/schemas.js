@@ -14,15 +14,15 @@ import { isBarcode, normalizeBarcode } from './barcode.js';
 export const MOVE_KINDS = ['purchase', 'transfer', 'sale', 'adjust'];
 
 const MAX_QTY = 999_999;
-const MAX_LINE_COUNT = 200;
+export const MAX_LINE_COUNT = 200;
 
 const barcodeSchema = z.string().transform(normalizeBarcode).refine(isBarcode, 'INVALID_BARCODE');
 const movedQtySchema = createIntegerSchema({ min: 1, max: MAX_QTY });
 export const stockQtySchema = createIntegerSchema({ min: 0, max: MAX_QTY });
 
-function createLinesSchema(lineFields) {
+function createLinesSchema(lineSchema) {
   return z
-    .array(z.object({ goodsId: idSchema, ...lineFields }))
+    .array(lineSchema)
     .min(1)
     .max(MAX_LINE_COUNT)
     .refine((lines) => new Set(lines.map((line) => line.goodsId)).size === lines.length, 'DUPLICATE_GOODS');
@@ -40,7 +40,11 @@ export const saveGoodsSchema = z
     cost: allowBlank(amountSchema),
     tracksStock: z.boolean().default(true),
     active: z.boolean().default(true),
+    // New goods start with `openingQty` in the sales warehouse of `storeId`.
+    storeId: idSchema.optional(),
+    openingQty: allowBlank(stockQtySchema),
   })
+  .refine(({ storeId, openingQty }) => !openingQty || storeId, { error: 'REQUIRED', path: ['storeId'] })
   .refine(({ price, memberPrice }) => memberPrice === null || compareAmounts(memberPrice, price) <= 0, {
     error: 'MEMBER_PRICE_ABOVE_PRICE',
     path: ['memberPrice'],
@@ -60,18 +64,24 @@ export const saveWarehouseSchema = z.object({
   active: z.boolean().default(true),
 });
 
+export const purchaseLineSchema = z.object({
+  goodsId: idSchema,
+  qty: movedQtySchema,
+  unitCost: allowBlank(amountSchema),
+});
+
 /** A null `warehouseId` is the store's sales warehouse. */
 export const receivePurchaseSchema = z.object({
   storeId: idSchema,
   warehouseId: allowBlank(idSchema),
-  lines: createLinesSchema({ qty: movedQtySchema, unitCost: allowBlank(amountSchema) }),
+  lines: createLinesSchema(purchaseLineSchema),
   note: noteSchema,
 });
 
 export const countStockSchema = z.object({
   storeId: idSchema,
   warehouseId: allowBlank(idSchema),
-  lines: createLinesSchema({ countedQty: stockQtySchema }),
+  lines: createLinesSchema(z.object({ goodsId: idSchema, countedQty: stockQtySchema })),
   note: noteSchema,
 });
 
@@ -81,7 +91,7 @@ export const transferStockSchema = z
     storeId: idSchema,
     fromWarehouseId: idSchema,
     toWarehouseId: idSchema,
-    lines: createLinesSchema({ qty: movedQtySchema }),
+    lines: createLinesSchema(z.object({ goodsId: idSchema, qty: movedQtySchema })),
     note: noteSchema,
   })
   .refine((input) => input.fromWarehouseId !== input.toWarehouseId, {

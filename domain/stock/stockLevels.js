@@ -31,3 +31,12 @@ export function sumGoodsLines(lines) {
   }
   return [...totalsByGoodsId.values()];
 }
+
+/** A Map from goods id to its total quantity in `levels` outside the sales warehouse. */
+export function mapReserveQuantities(levels, salesWarehouseId) {
+  const quantities = new Map();
+  for (const { goodsId, qty } of levels.filter((level) => level.warehouseId !== salesWarehouseId)) {
+    quantities.set(goodsId, qty + (quantities.get(goodsId) ?? 0));
+  }
+  return quantities;
+}

@@ -1,0 +1,64 @@
+import { queryGoods } from '../../domain/queries/stock.js';
+
+/** A route built from the ids of the demo goods `names`, separated by commas. */
+function withGoods(prefix, ...names) {
+  return async ({ documents }) => {
+    const goods = await documents.list(queryGoods());
+    return prefix + names.map((name) => goods.find((item) => item.name === name).id).join(',');
+  };
+}
+
+function clickButton(name) {
+  return (page) => page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function fillFields(valuesByLabel, buttonName) {
+  return async (page) => {
+    for (const [label, value] of Object.entries(valuesByLabel))
+      await page.getByLabel(label, { exact: true }).fill(value);
+    if (buttonName) await clickButton(buttonName)(page);
+  };
+}
+
+const managerScenes = [
+  { name: 'stock', route: '/stock' },
+  { name: 'stock-wide', route: '/stock', width: 1280 },
+  { name: 'stock-low', route: '/stock', prepare: clickButton(/^Low \d/) },
+  { name: 'stock-search', route: '/stock', prepare: fillFields({ 'Search goods': 'cue' }) },
+  { name: 'stock-search-empty', route: '/stock', prepare: fillFields({ 'Search goods': 'whisky' }) },
+  { name: 'stock-menu', route: '/stock', prepare: clickButton('More actions') },
+  { name: 'stock-detail', route: withGoods('/goods/', 'Craft lager') },
+  { name: 'stock-detail-low', route: withGoods('/goods/', 'Peanuts') },
+  { name: 'stock-editor', route: withGoods('/goods/edit?goodsId=', 'Craft lager') },
+  {
+    name: 'stock-editor-error',
+    route: '/goods/edit',
+    prepare: fillFields({ Price: '15', 'Member price': '18' }, 'Save'),
+  },
+  {
+    name: 'stock-purchase',
+    route: withGoods('/purchases/new?goodsId=', 'Peanuts', 'Cola'),
+    prepare: fillFields({ 'Quantity, Peanuts': '48', 'Quantity, Cola': '96', 'Unit cost, Cola': '2.20' }),
+  },
+  { name: 'stock-picker', route: withGoods('/purchases/new?goodsId=', 'Cola'), prepare: clickButton('Choose goods') },
+  {
+    name: 'stock-transfer-error',
+    route: withGoods('/transfers/new?goodsId=', 'Cola'),
+    prepare: fillFields({ 'Quantity, Cola': '500' }, 'Ask for approval'),
+  },
+  { name: 'stock-count', route: withGoods('/stock-counts/new?goodsId=', 'Peanuts', 'Cola') },
+  {
+    name: 'stock-count-review',
+    route: withGoods('/stock-counts/new?goodsId=', 'Peanuts', 'Craft lager'),
+    prepare: fillFields({ 'Counted, Peanuts': '4', 'Counted, Craft lager': '96' }, 'Review count'),
+  },
+  { name: 'stock-history', route: '/stock-history' },
+  { name: 'stock-categories', route: '/categories' },
+  { name: 'stock-warehouses', route: '/warehouses' },
+  { name: 'stock-warehouse-edit', route: '/warehouses', prepare: clickButton(/^Storeroom/) },
+];
+
+export const scenes = [
+  ...managerScenes.map((scene) => ({ login: 'manager', ...scene })),
+  { name: 'stock-cashier', login: 'cashier', route: '/stock' },
+];

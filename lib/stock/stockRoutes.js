@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+/** The forms that change stock, each opened with optional `storeId` and `goodsId` parameters. */
+export const STOCK_ACTIONS = [
+  { name: 'receive', icon: 'download', tone: 'accent', pathname: '/purchases/new' },
+  { name: 'transfer', icon: 'repeat', tone: 'info', pathname: '/transfers/new' },
+  { name: 'count', icon: 'clipboard', tone: 'held', pathname: '/stock-counts/new' },
+];
+
+export function openGoodsEditor(goodsId) {
+  router.push({ pathname: '/goods/edit', params: goodsId ? { goodsId } : {} });
+}
+
+/** The tracked goods named by a `goodsId` route parameter, which may hold several ids separated by commas. */
+export function listLinkedGoodsIds(goods, goodsIdParameter = '') {
+  const goodsIds = goodsIdParameter.split(',');
+  return goods.filter((item) => item.tracksStock && goodsIds.includes(item.id)).map((item) => item.id);
+}
