@@ -28,7 +28,8 @@ export function ApprovalsScreen() {
     queryRequests({ storeIds: useReviewScope(), statuses: STATUSES_BY_SECTION[sectionName] }),
   );
 
-  function renderRequest({ id, kind, userName, storeId, createdAt, status }) {
+  function renderRequest(request) {
+    const { id, kind, userName, storeId, createdAt, status } = request;
     const store = chainStores.find((candidate) => candidate.id === storeId);
     return (
       <ListRow
@@ -36,7 +37,7 @@ export function ApprovalsScreen() {
         tone={REQUEST_KINDS[kind].tone}
         title={`${userName} · ${t(`approvals.kinds.${kind}`)}`}
         subtitle={`${store.name} · ${formatDateTime(createdAt, store.timezone)}`}
-        trailing={status !== 'pending' && <RequestStatusBadge status={status} />}
+        trailing={status !== 'pending' && <RequestStatusBadge request={request} />}
         onPress={() => (isTablet ? setSelectedId(id) : router.push(`/approvals/${id}`))}
       />
     );

@@ -69,9 +69,9 @@ function RequestReview({ request, onBack }) {
           leading={<Avatar name={request.userName} />}
           title={request.userName}
           subtitle={t('approvals.askedAt', { time: formatDateTime(request.createdAt, store.timezone) })}
-          trailing={<RequestStatusBadge status={request.status} />}
+          trailing={<RequestStatusBadge request={request} />}
         />
-        {!isPending && (
+        {request.reviewerId && (
           <ListRow
             leading={<Avatar name={request.reviewerName} tone="accent" />}
             title={t(`approvals.reviewedBy.${request.status}`, { name: request.reviewerName })}

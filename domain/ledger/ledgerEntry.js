@@ -49,6 +49,7 @@ export function buildLedgerEntry({ store, businessDate, at, user, ...fields }) {
     discountAmount: ZERO_AMOUNT,
     payments: [],
     lines: [],
+    coachIds: [...new Set(fields.lines?.filter((line) => line.kind === 'coach').map((line) => line.refId))],
     reason: null,
     ...fields,
   };

@@ -6,6 +6,7 @@ import { REQUEST_KINDS } from './requestKinds.js';
 async function handleReviewRequest(context, { storeId, requestId, decision, comment }) {
   const { documents, user, now } = context;
   const request = await documents.getRequired(`requests/${requestId}`, { storeId });
+  if (request.isWithdrawn) throw new DomainError('REQUEST_WITHDRAWN', `request ${requestId} was withdrawn`);
   if (request.status !== 'pending') {
     throw new DomainError('ALREADY_REVIEWED', `request ${requestId} has status ${request.status}`, {
       name: request.reviewerName,

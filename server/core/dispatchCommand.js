@@ -25,7 +25,7 @@ function writeAuditEntry(context, { commandName, definition, input }) {
     userId: context.auth.uid,
     userName: context.user?.name ?? null,
     storeId: input.storeId ?? null,
-    sessionId: input.sessionId ?? null,
+    sessionId: input.sessionId ?? context.auditDetails.sessionId ?? null,
     at: context.now,
     input: omitSecrets(definition.getAuditInput?.(input) ?? input),
     details: context.auditDetails,

@@ -1,5 +1,6 @@
 import { DomainError } from '../../domain/errors.js';
 import { buildLedgerEntry } from '../../domain/ledger/ledgerEntry.js';
+import { getReportFlags } from '../../domain/ledger/reportFlags.js';
 import { getSummaryChanges } from '../../domain/ledger/summaryChanges.js';
 import {
   getCloseMarkerPath,
@@ -23,7 +24,7 @@ export async function assertDateOpen({ documents, store }, date) {
   }
 }
 
-export function buildLedgerSearchTerms(entry) {
+function buildLedgerSearchTerms(entry) {
   const voucherCodes = entry.kind === 'payout' ? [] : entry.payments.map((payment) => payment.voucherCode);
   const coachNames = entry.lines.filter((line) => line.kind === 'coach').map((line) => line.name);
   return buildSearchTerms([
@@ -36,6 +37,11 @@ export function buildLedgerSearchTerms(entry) {
   ]);
 }
 
+/** The entry with the derived fields by which reports filter and search. */
+export function toLedgerDocument(entry) {
+  return { ...entry, ...getReportFlags(entry), searchTerms: buildLedgerSearchTerms(entry) };
+}
+
 /**
  * Writes one immutable ledger entry and increments its summaries. `fields.businessDate` comes from `getPostingDate`
  * or has passed `assertDateOpen` in the same transaction. Returns the entry with its id.
@@ -44,7 +50,7 @@ export function postLedgerEntry({ documents, services, store, user, now }, field
   const entry = buildLedgerEntry({ store, user, at: now, ...fields });
   const id = services.generateId();
   const { daily, monthly, balances } = getSummaryChanges(entry);
-  documents.create(`ledgerEntries/${id}`, { ...entry, searchTerms: buildLedgerSearchTerms(entry) });
+  documents.create(`ledgerEntries/${id}`, toLedgerDocument(entry));
   documents.increment(getDailySummaryPath(store.id, entry.businessDate), daily);
   documents.increment(getMonthlySummaryPath(store.id, getMonth(entry.businessDate)), monthly);
   documents.increment(getStoreBalancesPath(store.id), balances);

@@ -1,5 +1,6 @@
 import { DomainError } from '../../domain/errors.js';
 import { toCents } from '../../domain/money.js';
+import { getStoreBalancesPath } from '../../domain/paths.js';
 import { queryStoreTables } from '../../domain/queries/core.js';
 import { createTablesSchema, updateTableSchema } from '../../domain/tables/schemas.js';
 import { listTableLabels } from '../../domain/tables/tableLabels.js';
@@ -53,6 +54,7 @@ async function handleCreateTables(context, input) {
     });
     return tableId;
   });
+  documents.increment(getStoreBalancesPath(storeId), { tableCount: labels.length });
   return { tableIds };
 }
 
@@ -71,6 +73,7 @@ async function handleUpdateTable(context, input) {
     storeTables.filter(({ id }) => id !== tableId),
     'label',
   );
+  if (active !== table.active) documents.increment(getStoreBalancesPath(storeId), { tableCount: active ? 1 : -1 });
   documents.update(`tables/${tableId}`, {
     label,
 

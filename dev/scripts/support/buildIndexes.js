@@ -13,12 +13,19 @@ const UNINDEXED_FIELDS = {
   monthlySummaries: ['*'],
   balances: ['*'],
   goodsSales: ['*'],
+  payrollBalances: ['*'],
+  closedDates: ['*'],
+  archivedSessions: ['recordsJson'],
+  archivedLedgerEntries: ['recordsJson'],
+  dailyCloses: ['exceptionsByStaff', 'carriedBills', 'cashShifts'],
+  payrollLines: ['shifts'],
+  insights: ['evidence'],
   commandResults: ['resultJson'],
   auditLog: ['input', 'details'],
   sessions: ['lines', 'appliedRequestIds', 'receipt'],
   ledgerEntries: ['lines', 'payments'],
 };
-const EXPIRING_COLLECTIONS = ['commandResults'];
+const EXPIRING_COLLECTIONS = ['commandResults', 'signInCodes', 'rateLimits', 'invitationLookups'];
 
 // Gives every parameter a value, so that each optional filter is present.
 const ALL_PARAMETERS = new Proxy({}, { get: () => 'value' });
