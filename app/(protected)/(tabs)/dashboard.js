@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { DashboardScreen } from '../../../components/dashboard/DashboardScreen';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
-import { TabHeader } from '../../../components/shell/TabHeader';
-import { Screen } from '../../../components/ui/Screen';
 
 export default function DashboardRoute() {
-  const { t } = useTranslation();
   return (
     <AccessGuard access="report.view">
-      <Screen isTab header={<TabHeader title={t('tabs.dashboard')} />} />
+      <DashboardScreen />
     </AccessGuard>
   );
 }

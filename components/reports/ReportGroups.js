@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { getGroupName } from '../../domain/reports/reportLabels.js';
+import { listGroupFigures, REPORTS } from '../../domain/reports/reportTypes.js';
+import { getMonthRange } from '../../domain/time.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
+import { formatFigure } from '../../lib/reports/formatFigure';
+import { Button } from '../ui/Button';
+import { DataTable } from '../ui/DataTable';
+import { RowGroup } from '../ui/RowGroup';
+import { Text } from '../ui/Text';
+import { BarRow } from './BarRow';
+
+const PAGE_SIZE = 31;
+
+// Pressing a group narrows the report to it, where a report can be narrowed that way.
+const NARROWING_BY_GROUPING = {
+  day: (date) => ({ period: { preset: 'custom', startDate: date, endDate: date } }),
+  month: (month) => ({ period: { preset: 'custom', ...getMonthRange(month) } }),
+  store: (storeId) => ({ storeId }),
+};
+
+/** The groups of one grouping: ranked bars on a phone, a sortable table on a wide screen. */
+export function ReportGroups({ type, grouping, groups, onNarrow }) {
+  const format = useFormat();
+  const { t } = format;
+  const { isTablet } = useLayout();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { metric } = REPORTS[type];
+  const figureNames = listGroupFigures(type, grouping);
+  const getNarrowing = NARROWING_BY_GROUPING[grouping];
+  const handlePress = getNarrowing && ((group) => onNarrow(getNarrowing(group.id)));
+  const largestCents = Math.max(1, ...groups.map((group) => Math.abs(group[metric])));
+  const shownGroups = groups.slice(0, shownCount);
+
+  function formatName(group) {
+    if (grouping === 'day') return format.formatDate(group.id, 'medium');
+    return grouping === 'month' ? format.formatMonth(group.id) : getGroupName(grouping, group, t);
+  }
+
+  function renderBar(group) {
+    const details = figureNames
+      .filter((name) => name !== metric)
+      .map((name) => `${t(`reports.figures.${name}`)} ${formatFigure(format, name, group[name])}`);
+    return (
+      <BarRow
+        key={group.id}
+        title={formatName(group)}
+        value={formatFigure(format, metric, group[metric])}
+        detail={details.join(' · ')}
+        fraction={group[metric] / largestCents}
+        onPress={handlePress && (() => handlePress(group))}
+      />
+    );
+  }
+
+  const columns = [
+    {
+      title: t(`reports.groupings.${grouping}`),
+      getValue: (group) => group.name ?? formatName(group),
+      format: (_, group) => formatName(group),
+    },
+    ...figureNames.map((name) => ({
+      title: t(`reports.figures.${name}`),
+      getValue: (group) => group[name],
+      format: (value) => formatFigure(format, name, value),
+    })),
+  ];
+
+  if (groups.length === 0) return <Text color="muted">{t(`reports.types.${type}.empty`)}</Text>;
+  return (
+    <>
+      {isTablet ? (
+        <DataTable columns={columns} rows={shownGroups} onPressRow={handlePress} />
+      ) : (
+        <RowGroup>{shownGroups.map(renderBar)}</RowGroup>
+      )}
+      {groups.length > shownCount && (
+        <Button
+          variant="secondary"
+          label={t('reports.showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
