@@ -8,6 +8,7 @@ const EXCEPTION_KINDS = ['void', 'reversal', 'discount', 'cash_variance'];
 const SUPERVISOR_KINDS = ['void', 'reversal'];
 const MIN_EVENT_COUNT = 4;
 const MIN_RATIO = 2;
+const MIN_COMPARED_BILLS = 100;
 // One event in this many bills is ordinary, even where colleagues have none.
 const ORDINARY_BILLS_PER_EVENT = { void: 100, reversal: 100, discount: 50, cash_variance: 500 };
 const SIGNIFICANCE = 0.001;
@@ -23,8 +24,7 @@ function findAnomaly(person, kind, staff, exceptions) {
   const totalBills = sum(staff.map(({ billCount }) => billCount));
   const billCount = Math.max(person.canReverse && SUPERVISOR_KINDS.includes(kind) ? totalBills : person.billCount, 1);
   const colleagueRate =
-    (kindExceptions.length - ownExceptions.length) /
-    Math.max(totalBills - person.billCount, ORDINARY_BILLS_PER_EVENT[kind]);
+    (kindExceptions.length - ownExceptions.length) / Math.max(totalBills - person.billCount, MIN_COMPARED_BILLS);
   const expectedCount = billCount * Math.max(colleagueRate, 1 / ORDINARY_BILLS_PER_EVENT[kind]);
   if (!isImprobable(ownExceptions.length, expectedCount)) return [];
 

@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import { DomainError } from '../../domain/errors.js';
-import { toDomainError } from './errors';
+import { toDomainError } from './errors.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
