@@ -43,6 +43,8 @@ export const topUpMemberSchema = z.object({
   offerId: allowBlank(idSchema),
 });
 
+export const topupAmountSchema = topUpMemberSchema.pick({ amount: true });
+
 export const refundTopupSchema = z.object({ storeId: idSchema, cardChangeId: idSchema, reason: reasonSchema });
 
 export const exchangeBalanceSchema = z.object({

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { MembersScreen } from '../../../components/members/MembersScreen';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
-import { TabHeader } from '../../../components/shell/TabHeader';
-import { Screen } from '../../../components/ui/Screen';
 
 export default function MembersRoute() {
-  const { t } = useTranslation();
   return (
     <AccessGuard access="member.view">
-      <Screen isTab header={<TabHeader title={t('tabs.members')} />} />
+      <MembersScreen />
     </AccessGuard>
   );
 }

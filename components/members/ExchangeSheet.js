@@ -1,0 +1,66 @@
+import { calculateForfeitedBonus, getPaidInBalance } from '../../domain/members/cardBalance.js';
+import { exchangeBalanceSchema } from '../../domain/members/schemas.js';
+import { getMinAmount, isPositiveAmount, subtractAmount, sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
+import { amountSchema } from '../../domain/schemas.js';
+import { usePostingFeedback } from '../../hooks/members/usePostingFeedback';
+import { useCommandForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useStaff } from '../../providers/StaffContext';
+import { AmountField } from '../form/AmountField';
+import { FormSheet } from '../form/FormSheet';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ValueRow } from '../ui/ValueRow';
+import { PinField } from './PinField';
+
+export function ExchangeSheet({ member, onClose }) {
+  const { t, formatMessage, formatMoney } = useFormat();
+  const { store } = useStaff();
+  const showPosted = usePostingFeedback();
+  const form = useCommandForm({
+    commandName: 'exchangeBalance',
+    movesMoney: true,
+    schema: exchangeBalanceSchema,
+    input: { storeId: store.id, memberId: member.id },
+    initialValues: { amount: '', pin: '' },
+    onSuccess({ businessDate }, { amount }) {
+      showPosted(formatMessage('members.exchange.success', { amount }), businessDate);
+      onClose();
+    },
+  });
+  const paidInBalance = getPaidInBalance(member);
+  const amount = amountSchema.safeParse(form.values.amount).data ?? ZERO_AMOUNT;
+  const payableAmount = getMinAmount(amount, paidInBalance);
+  const forfeitedBonus = calculateForfeitedBonus(member, payableAmount);
+  const balanceAfter = subtractAmount(member.balance, sumAmounts([payableAmount, forfeitedBonus]));
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('members.changes.cash_exchange')}
+      subtitle={member.name}
+      submitLabel={formatMessage('members.exchange.submit', { amount })}
+      onClose={onClose}
+    >
+      <AmountField
+        name="amount"
+        label={t('members.exchange.amount')}
+        hint={formatMessage('members.exchange.limit', { balance: paidInBalance })}
+        trailing={
+          isPositiveAmount(paidInBalance) && (
+            <Button
+              variant="link"
+              label={t('common.all')}
+              onPress={() => form.setFieldValue('amount', paidInBalance)}
+            />
+          )
+        }
+      />
+      <Card isSubtle>
+        <ValueRow label={t('members.exchange.forfeited')} value={formatMoney(forfeitedBonus)} />
+        <ValueRow label={t('members.balanceAfter')} value={formatMoney(balanceAfter)} />
+      </Card>
+      {member.hasPin && <PinField hint={t('members.pin.enterHint')} />}
+    </FormSheet>
+  );
+}
