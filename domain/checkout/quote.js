@@ -2,14 +2,18 @@ import { DomainError } from '../errors.js';
 import { MINUTE_MS } from '../time.js';
 
 /** How long the amount on the Settle screen holds still. */
-export const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
+const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
 /** A device knows the server's time only to within its round trip. */
 const CLOCK_TOLERANCE_MS = 30_000;
+
+export function isQuoteCurrent(endedAt, now) {
+  return endedAt >= now - QUOTE_LIFETIME_MS && endedAt <= now + CLOCK_TOLERANCE_MS;
+}
 
 /** The instant up to which a settlement bills. A held session ends when it was held, whatever `endedAt` says. */
 export function resolveBillingEnd(session, { endedAt, now }) {
   if (session.heldAt !== null) return session.heldAt;
-  if (endedAt < now - QUOTE_LIFETIME_MS || endedAt > now + CLOCK_TOLERANCE_MS) {
+  if (!isQuoteCurrent(endedAt, now)) {
     throw new DomainError('QUOTE_EXPIRED', `endedAt ${endedAt} is not within ${QUOTE_LIFETIME_MS} ms before ${now}`);
   }
   return Math.max(endedAt, session.startedAt);

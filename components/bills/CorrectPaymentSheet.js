@@ -1,0 +1,58 @@
+import { correctPaymentMethodSchema } from '../../domain/checkout/schemas.js';
+import { CORRECTABLE_METHODS } from '../../domain/sessions/payments.js';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useCommandForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { ReasonField } from '../checkout/ReasonField';
+import { ChoiceField } from '../form/ChoiceField';
+import { FormSheet } from '../form/FormSheet';
+
+/** Each cash or mobile payment of a receipt, with the method to which it can be corrected. */
+export function listCorrections({ payments }) {
+  return payments
+    .map(({ method, amount }, paymentIndex) => ({
+      paymentIndex,
+      amount,
+      recordedMethod: method,
+      method: CORRECTABLE_METHODS.find((other) => other !== method),
+    }))
+    .filter(({ recordedMethod }) => CORRECTABLE_METHODS.includes(recordedMethod));
+}
+
+export function CorrectPaymentSheet({ session, onClose }) {
+  const { t, formatMessage } = useFormat();
+  const { showSuccess } = useFeedback();
+  const corrections = listCorrections(session.receipt);
+  const form = useCommandForm({
+    commandName: 'correctPaymentMethod',
+    movesMoney: true,
+    schema: correctPaymentMethodSchema,
+    initialValues: { paymentIndex: corrections[0].paymentIndex, reason: '' },
+    toInput: (values) => ({
+      ...values,
+      storeId: session.storeId,
+      sessionId: session.id,
+      method: corrections.find(({ paymentIndex }) => paymentIndex === values.paymentIndex).method,
+    }),
+    onSuccess() {
+      showSuccess(t('checkout.correct.done'));
+      onClose();
+    },
+  });
+  const options = corrections.map(({ paymentIndex, amount, method }) => ({
+    value: paymentIndex,
+    label: formatMessage(`checkout.correct.to.${method}`, { amount }),
+  }));
+  return (
+    <FormSheet
+      form={form}
+      title={t('checkout.correct.title')}
+      subtitle={t('checkout.receiptNumber', { number: session.receipt.number })}
+      submitLabel={t('checkout.correct.submit')}
+      onClose={onClose}
+    >
+      <ChoiceField name="paymentIndex" label={t('checkout.correct.payment')} options={options} />
+      <ReasonField suggestions={['wrongButton', 'paidOtherWay']} />
+    </FormSheet>
+  );
+}
