@@ -8,6 +8,7 @@ import { getPeriodLabels } from '../../lib/reports/periodLabels';
 import { getReportRoute } from '../../lib/reports/reportRoutes';
 import { PeriodChips } from '../reports/PeriodChips';
 import { TrendCard } from '../reports/TrendCard';
+import { SetupChecklist } from '../setup/SetupChecklist';
 import { TabHeader } from '../shell/TabHeader';
 import { ResourceView } from '../ui/ResourceView';
 import { Screen } from '../ui/Screen';
@@ -51,6 +52,7 @@ export function DashboardScreen() {
 
   return (
     <Screen isTab header={<TabHeader title={t('tabs.dashboard')} allowsAllStores />} onRefresh={resource.retry}>
+      <SetupChecklist />
       <PeriodChips presets={LIVE_PRESETS} period={period} onChange={setPeriod} />
       <ResourceView resource={resource} showsAge={false}>
         {renderDashboard}

@@ -5,6 +5,7 @@ import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { sizes } from '../../lib/design/tokens';
 import { REPORT_ICONS } from '../../lib/reports/reportIcons';
 import { getReportRoute } from '../../lib/reports/reportRoutes';
+import { DistributionList } from '../insights/DistributionList';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
@@ -40,6 +41,7 @@ export function ReportsHubScreen() {
           </RowGroup>
         </Fragment>
       ))}
+      <DistributionList />
     </Screen>
   );
 }
