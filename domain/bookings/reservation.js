@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '../time.js';
+import { dateSchema } from '../schemas.js';
+import { formatHour, getStoreDate, getWallClock, HOUR_MS, MINUTE_MS } from '../time.js';
 
 export const MIN_RESERVATION_MINUTES = 15;
 export const MAX_RESERVATION_MINUTES = 12 * 60;
@@ -7,6 +8,16 @@ export const MAX_ADVANCE_DAY_COUNT = 90;
 
 /** How long after its start a reservation can still be made, and still shows on its table. */
 export const RESERVATION_GRACE_MS = 30 * MINUTE_MS;
+
+const SUGGESTED_TIME = '19:00';
+
+/** The `{ date, time }` that a form starts with: the evening of a later `businessDate`, or else the next full hour. */
+export function getSuggestedStart({ store, now, businessDate }) {
+  const isLaterDate = dateSchema.safeParse(businessDate).success && businessDate > getStoreDate(store, now);
+  if (isLaterDate) return { date: businessDate, time: SUGGESTED_TIME };
+  const { date, hour } = getWallClock({ timestampMs: now + HOUR_MS, timezone: store.timezone });
+  return { date, time: formatHour(hour) };
+}
 
 /** A period is `{ startAt, endAt }`, end exclusive, so one may start at the instant at which another ends. */
 export function doPeriodsOverlap(left, right) {

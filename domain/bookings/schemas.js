@@ -10,8 +10,6 @@ import {
 } from '../schemas.js';
 import { MAX_RESERVATION_MINUTES, MIN_RESERVATION_MINUTES } from './reservation.js';
 
-export const BOOKING_STATUSES = ['booked', 'attended', 'cancelled'];
-
 const MAX_SLOT_COUNT = 24;
 const MAX_SLOT_CAPACITY = 128;
 

@@ -23,7 +23,7 @@ export const platformSchema = z.enum(PLATFORMS);
 const termFields = { platform: platformSchema, faceValue: positiveAmountSchema, settleValue: amountSchema };
 
 /** Adds the rule that a platform pays the hall no more than the voucher is worth. */
-export function limitSettleValue(schema) {
+function limitSettleValue(schema) {
   return schema.refine(({ faceValue, settleValue }) => compareAmounts(settleValue, faceValue) <= 0, {
     message: 'SETTLE_VALUE_ABOVE_FACE_VALUE',
     path: ['settleValue'],
@@ -56,7 +56,8 @@ export const savePackageSchema = z.object({
 });
 
 export const payoutScopeSchema = z.object({ storeId: idSchema, platform: platformSchema, endDate: dateSchema });
-export const recordPayoutSchema = payoutScopeSchema.extend({ expectedAmount: amountSchema, amount: amountSchema });
+export const payoutFormSchema = payoutScopeSchema.extend({ amount: amountSchema });
+export const recordPayoutSchema = payoutFormSchema.extend({ expectedAmount: amountSchema });
 export const voucherPayoutSchema = storeVoucherSchema.extend({ amount: amountSchema });
 
 /** Without `storeId`, the scope is every store. */

@@ -1,0 +1,82 @@
+import { getSuggestedStart, MAX_ADVANCE_DAY_COUNT, RESERVATION_DURATIONS } from '../../domain/bookings/reservation.js';
+import { createReservationSchema } from '../../domain/bookings/schemas.js';
+import { queryStoreTables } from '../../domain/queries/core.js';
+import { addDays, MINUTE_MS } from '../../domain/time.js';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useCommandForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow, useToday } from '../../hooks/useNow';
+import { useCollection } from '../../hooks/useSubscription';
+import { goBack } from '../../lib/navigation';
+import { useStaff } from '../../providers/StaffContext';
+import { ChoiceField } from '../form/ChoiceField';
+import { DateField } from '../form/DateField';
+import { FormScreen } from '../form/FormScreen';
+import { SelectField } from '../form/SelectField';
+import { TextField } from '../form/TextField';
+import { TimeField } from '../form/TimeField';
+import { Grid } from '../ui/Grid';
+import { SectionHeader } from '../ui/SectionHeader';
+import { GuestFields } from './GuestFields';
+
+export function ReserveTableScreen({ initialDate }) {
+  const { t, formatMessage } = useFormat();
+  const { store } = useStaff();
+  const { showSuccess } = useFeedback();
+  const today = useToday();
+  const now = useNow(MINUTE_MS);
+  const tables = useCollection(queryStoreTables({ storeId: store.id })).data ?? [];
+  const form = useCommandForm({
+    commandName: 'createReservation',
+    schema: createReservationSchema,
+    initialValues: {
+      ...getSuggestedStart({ store, now, businessDate: initialDate }),
+      minutes: 120,
+      tableId: null,
+      member: null,
+      guestName: '',
+      phone: '',
+      note: '',
+    },
+    toInput: ({ member, ...values }) => ({ ...values, storeId: store.id, memberId: member?.id }),
+    onSuccess({ tableLabel, startAt }) {
+      showSuccess(formatMessage('bookings.reserved', { label: tableLabel, startAt }));
+      goBack();
+    },
+  });
+  const tableOptions = tables
+    .filter(({ active }) => active)
+    .map(({ id, label, tableTypeName }) => ({ value: id, label, detail: tableTypeName ?? '' }));
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('bookings.reserve')}
+      subtitle={store.name}
+      submitLabel={t('bookings.confirmReserve')}
+    >
+      <Grid gap="sm">
+        <DateField
+          name="date"
+          label={t('common.date')}
+          minDate={today}
+          maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT - 1)}
+        />
+        <TimeField name="time" label={t('bookings.time')} />
+      </Grid>
+      <ChoiceField
+        name="minutes"
+        label={t('bookings.duration')}
+        options={RESERVATION_DURATIONS.map((value) => ({ value, label: t('bookings.hours', { hours: value / 60 }) }))}
+      />
+      <SelectField
+        name="tableId"
+        label={t('bookings.table')}
+        options={[{ value: null, label: t('bookings.anyTable') }, ...tableOptions]}
+      />
+      <SectionHeader title={t('bookings.guest')} />
+      <GuestFields />
+      <TextField name="note" label={t('common.note')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/imports/importKinds.js';
+import { queryStartedImports } from '../../domain/queries/imports.js';
+import { useCommand } from '../../hooks/useCommand';
+import { useFormat } from '../../hooks/useFormat';
+import { usePagedCollection } from '../../hooks/useSubscription';
+import { sizes } from '../../lib/design/tokens';
+import { IMPORT_TIMEOUT_MS, KIND_ICONS } from '../../lib/imports/importDisplay';
+import { pickImportFile } from '../../lib/imports/pickImportFile';
+import { useStaff } from '../../providers/StaffContext';
+import { Badge } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ChipRow } from '../ui/ChipRow';
+import { ListRow } from '../ui/ListRow';
+import { ResourceList } from '../ui/ResourceList';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ImportKindCard } from './ImportKindCard';
+
+function ImportRow({ importJob }) {
+  const { t, formatDateTime } = useFormat();
+  const { id, kind, fileName, createdAt, rowCount, status } = importJob;
+  return (
+    <ListRow
+      icon={KIND_ICONS[kind]}
+      tone="neutral"
+      title={fileName}
+      subtitle={`${formatDateTime(createdAt)} · ${t('imports.rowCount', { count: rowCount })}`}
+      trailing={status === 'running' && <Badge label={t('imports.unfinished')} tone="warning" />}
+      onPress={() => router.push(`/imports/${id}`)}
+    />
+  );
+}
+
+export function ImportFileScreen({ kinds, kind, onKindChange, onUploaded }) {
+  const { t, formatError, formatCount } = useFormat();
+  const { store, user } = useStaff();
+  const uploadImport = useCommand('uploadImport', { timeoutMs: IMPORT_TIMEOUT_MS });
+  const earlierImports = usePagedCollection(queryStartedImports({ userId: user.id, storeId: store.id, kind }));
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  async function handleChooseFile() {
+    setErrorMessage(null);
+    try {
+      const file = await pickImportFile();
+      if (file) onUploaded(await uploadImport({ storeId: store.id, kind, ...file }));
+    } catch (error) {
+      setErrorMessage(formatError(error));
+    }
+  }
+
+  const limitsText = t('imports.limits', { megabytes: MAX_FILE_MEGABYTES, rows: formatCount(MAX_ROW_COUNT) });
+  return (
+    <Screen
+      scroll={false}
+      maxWidth={sizes.formWidth}
+      header={<ScreenHeader title={t('imports.title')} subtitle={store.name} />}
+      footer={<Button flex={1} icon="upload" label={t('imports.chooseFile')} onPress={handleChooseFile} />}
+    >
+      {kinds.length > 1 && (
+        <ChipRow
+          options={kinds.map((value) => ({ value, label: t(`imports.kinds.${value}.name`) }))}
+          value={kind}
+          onChange={onKindChange}
+        />
+      )}
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <ResourceList
+        resource={earlierImports}
+        header={
+          <>
+            <ImportKindCard kind={kind} limitsText={limitsText} />
+            <SectionHeader title={t('imports.earlier')} />
+          </>
+        }
+        empty={{ icon: 'inbox', tone: 'neutral', title: t('imports.empty'), message: t('imports.emptyHint') }}
+        renderItem={(importJob) => <ImportRow importJob={importJob} />}
+      />
+    </Screen>
+  );
+}

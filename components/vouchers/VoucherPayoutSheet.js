@@ -1,0 +1,24 @@
+import { voucherPayoutSchema } from '../../domain/vouchers/schemas.js';
+import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useSaveForm } from '../../hooks/vouchers/useSaveForm';
+import { AmountField } from '../form/AmountField';
+import { FormSheet } from '../form/FormSheet';
+
+export function VoucherPayoutSheet({ voucher, onClose }) {
+  const { t } = useFormat();
+  const form = useSaveForm({
+    commandName: 'recordVoucherPayout',
+    movesMoney: true,
+    schema: voucherPayoutSchema,
+    input: { storeId: voucher.storeId, code: voucher.id },
+    initialValues: { amount: voucher.settleValue },
+    successMessage: t('vouchers.payoutRecorded'),
+    onClose,
+  });
+  return (
+    <FormSheet form={form} title={t('vouchers.markPaid')} subtitle={formatVoucherCode(voucher.id)} onClose={onClose}>
+      <AmountField name="amount" label={t('vouchers.amountReceived')} hint={t('vouchers.singlePayoutHint')} />
+    </FormSheet>
+  );
+}

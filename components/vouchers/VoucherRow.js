@@ -1,0 +1,21 @@
+import { getVoucherStage } from '../../domain/vouchers/voucher.js';
+import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
+import { useFormat } from '../../hooks/useFormat';
+import { STAGE_STYLES } from '../../lib/vouchers/voucherDisplay';
+import { ListRow } from '../ui/ListRow';
+
+export function VoucherRow({ voucher, onPress }) {
+  const { t, formatMoney, formatDate } = useFormat();
+  const stage = getVoucherStage(voucher);
+  return (
+    <ListRow
+      {...STAGE_STYLES[stage]}
+      title={formatVoucherCode(voucher.id)}
+      subtitle={`${t(`platforms.${voucher.platform}`)} · ${formatDate(voucher.businessDate)}`}
+      value={formatMoney(voucher.faceValue)}
+      valueDetail={t(`vouchers.stages.${stage}`)}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
