@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../time.js';
+import { addDays, HOUR_MS, MINUTE_MS } from '../time.js';
 
 /** After this long, a clock-in counts as a missed clock-out and the next punch starts a new shift. */
 export const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
@@ -62,6 +62,15 @@ export function pairPunches(punches, now) {
       now,
     ),
   );
+}
+
+/** The dates whose punches `listShiftsInRange` needs: a shift may cross the start of a business day. */
+export function getPairingRange({ startDate, endDate }) {
+  return { startDate: addDays(startDate, -1), endDate: addDays(endDate, 1) };
+}
+
+export function listShiftsInRange(punches, { startDate, endDate }, now) {
+  return pairPunches(punches, now).filter(({ date }) => date >= startDate && date <= endDate);
 }
 
 export function isMissingPunch(shift) {

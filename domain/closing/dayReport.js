@@ -78,7 +78,15 @@ export function groupExceptionsByStaff(exceptions) {
       kinds: listGroups(userExceptions, 'kind').map(summariseKind),
       items: userExceptions
         .slice(0, MAX_LISTED_EXCEPTIONS_PER_USER)
-        .map(({ id, kind, at, subject, amount, reason }) => ({ id, kind, at, subject, amount, reason })),
+        .map(({ id, kind, at, subject, amount, minutes = null, reason }) => ({
+          id,
+          kind,
+          at,
+          subject,
+          amount,
+          minutes,
+          reason,
+        })),
     }))
     .sort((left, right) => right.count - left.count);
 }

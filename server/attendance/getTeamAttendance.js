@@ -1,8 +1,8 @@
 import { storeSchema } from '../../domain/attendance/schemas.js';
-import { isMissingPunch, pairPunches, sumShiftMinutes } from '../../domain/attendance/shifts.js';
-import { queryActiveStoreUsers, queryLeaveRequests, queryPunches } from '../../domain/queries/attendance.js';
-import { addDays, addMonths, getMonth, getMonthRange, getStoreDate } from '../../domain/time.js';
-import { collectDocuments } from '../core/collectDocuments.js';
+import { isMissingPunch, sumShiftMinutes } from '../../domain/attendance/shifts.js';
+import { queryActiveStoreUsers, queryLeaveRequests } from '../../domain/queries/attendance.js';
+import { addMonths, getMonth, getMonthRange, getStoreDate } from '../../domain/time.js';
+import { loadShifts } from './punches.js';
 
 function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
   const userShifts = shifts.filter((shift) => shift.userId === id);
@@ -21,12 +21,11 @@ function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
 async function handleGetTeamAttendance({ documents, store, now }) {
   const today = getStoreDate(store, now);
   const { startDate } = getMonthRange(addMonths(getMonth(today), -1));
-  const [users, punches, leaveRequests] = await Promise.all([
+  const [users, shifts, leaveRequests] = await Promise.all([
     documents.list(queryActiveStoreUsers({ storeId: store.id })),
-    collectDocuments(documents, queryPunches({ storeId: store.id, startDate: addDays(startDate, -1), endDate: today })),
+    loadShifts({ documents, now }, { storeId: store.id, startDate, endDate: today }),
     documents.list(queryLeaveRequests({ statuses: ['approved'], startDate: today })),
   ]);
-  const shifts = pairPunches(punches, now).filter((shift) => shift.date >= startDate);
   // The owner is assigned to no store, and appears while on shift.
   const visitingUsers = shifts
     .filter(({ status, userId }) => status === 'running' && !users.some((user) => user.id === userId))

@@ -1,6 +1,6 @@
-import { pairPunches } from '../../domain/attendance/shifts.js';
+import { getPairingRange, listShiftsInRange } from '../../domain/attendance/shifts.js';
 import { queryPunches } from '../../domain/queries/attendance.js';
-import { addDays, getStoreDate } from '../../domain/time.js';
+import { getStoreDate } from '../../domain/time.js';
 import { collectDocuments } from '../core/collectDocuments.js';
 
 export function createPunch({ documents, services }, { store, userId, userName, type, at, source }) {
@@ -24,12 +24,8 @@ export function voidPunch({ documents }, punchId) {
   documents.update(`punches/${punchId}`, { isVoid: true });
 }
 
-/** The shifts that start from `startDate` to `endDate`, of one user or of all. */
-export async function loadShifts({ documents, now }, { userId, startDate, endDate }) {
-  // The neighbouring dates hold the other punch of a shift that crosses the start of a business day.
-  const punches = await collectDocuments(
-    documents,
-    queryPunches({ userId, startDate: addDays(startDate, -1), endDate: addDays(endDate, 1) }),
-  );
-  return pairPunches(punches, now).filter(({ date }) => date >= startDate && date <= endDate);
+/** The shifts that start within `range`, of one user, of one store or of the whole chain. */
+export async function loadShifts({ documents, now }, { userId, storeId, ...range }) {
+  const punches = await collectDocuments(documents, queryPunches({ userId, storeId, ...getPairingRange(range) }));
+  return listShiftsInRange(punches, range, now);
 }

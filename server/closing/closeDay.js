@@ -1,4 +1,5 @@
 import { logger } from 'firebase-functions';
+import { assertDateClosable } from '../../domain/closing/closableDates.js';
 import { getClosedDatesPath, getDailyClosePath, getPendingClosePath } from '../../domain/closing/paths.js';
 import { closeDaySchema } from '../../domain/closing/schemas.js';
 import { DomainError } from '../../domain/errors.js';
@@ -13,9 +14,7 @@ const MAX_STORED_DIFFERENCES = 100;
 
 /** Commits the marker that every money transaction reads, so that the ledger of `date` can no longer grow. */
 async function handleCloseDay({ documents, requestId, store, user, now }, { storeId, date, ...details }) {
-  if (date > getStoreDate(store, now)) {
-    throw new DomainError('DAY_IN_FUTURE', `date ${date} has not begun (storeId=${storeId})`, { date });
-  }
+  assertDateClosable(date, getStoreDate(store, now));
   const [marker, dailyClose] = await documents.getAll([
     getCloseMarkerPath(storeId, date),
     getDailyClosePath(storeId, date),

@@ -1,3 +1,5 @@
+import { LIVE_MONTH_COUNT } from '../../domain/archive/archiveCutoff.js';
+import { assertDateClosable } from '../../domain/closing/closableDates.js';
 import { getClosedDatesPath, getDailyClosePath } from '../../domain/closing/paths.js';
 import { closingStatusSchema, dailyCloseSchema } from '../../domain/closing/schemas.js';
 import { getCloseMarkerPath, getMonthlySummaryPath } from '../../domain/paths.js';
@@ -6,12 +8,10 @@ import { addMonths, getMonth, getStoreDate } from '../../domain/time.js';
 import { findOpenCashShift } from './cashShifts.js';
 import { computeDay } from './computeDay.js';
 
-const TRACKED_MONTH_COUNT = 13;
-
 /** `unclosedDates` are the finished dates, oldest first, that took money or hold the open cash shift. */
 async function handleGetClosingStatus({ documents, store, now }) {
   const today = getStoreDate(store, now);
-  const months = Array.from({ length: TRACKED_MONTH_COUNT }, (_, index) => addMonths(getMonth(today), -index));
+  const months = Array.from({ length: LIVE_MONTH_COUNT + 1 }, (_, index) => addMonths(getMonth(today), -index));
   const [summaries, closedMonths, openShift] = await Promise.all([
     documents.getAll(months.map((month) => getMonthlySummaryPath(store.id, month))),
     documents.getAll(months.map((month) => getClosedDatesPath(store.id, month))),
@@ -30,7 +30,7 @@ async function handleGetClosingStatus({ documents, store, now }) {
 
 /** `status` is 'closed', 'open', or 'closing' after an interrupted close. Until closed, `report` is recomputed. */
 async function handleGetDailyClose(context, { storeId, date }) {
-  const { documents } = context;
+  const { documents, store, now } = context;
   const [[marker, dailyClose], reopeningDocuments, openShift] = await Promise.all([
     documents.getAll([getCloseMarkerPath(storeId, date), getDailyClosePath(storeId, date)]),
     documents.list(queryDayReopenings({ storeId, date })),
@@ -40,6 +40,7 @@ async function handleGetDailyClose(context, { storeId, date }) {
     .map(({ id, at, reason, byUserName }) => ({ id, at, reason, byUserName }))
     .sort((left, right) => left.at - right.at);
   if (dailyClose) return { date, status: 'closed', report: dailyClose, reopenings, uncountedShift: null };
+  assertDateClosable(date, getStoreDate(store, now));
   return {
     date,
     status: marker ? 'closing' : 'open',

@@ -1,11 +1,13 @@
+import { assertDateClosable } from '../../domain/closing/closableDates.js';
 import { getClosedDatesPath, getDailyClosePath, getPendingClosePath } from '../../domain/closing/paths.js';
 import { reopenDaySchema } from '../../domain/closing/schemas.js';
 import { DomainError } from '../../domain/errors.js';
 import { getCloseMarkerPath } from '../../domain/paths.js';
 import { ACCESS } from '../../domain/permissions.js';
-import { getMonth } from '../../domain/time.js';
+import { getMonth, getStoreDate } from '../../domain/time.js';
 
-async function handleReopenDay({ documents, requestId, user, now }, { storeId, date, reason }) {
+async function handleReopenDay({ documents, requestId, store, user, now }, { storeId, date, reason }) {
+  assertDateClosable(date, getStoreDate(store, now));
   const [marker, dailyClose] = await documents.getAll([
     getCloseMarkerPath(storeId, date),
     getDailyClosePath(storeId, date),
