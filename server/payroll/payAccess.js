@@ -1,15 +1,14 @@
 import { createMonthLockedError, isMonthLocked } from '../../domain/payroll/finalising.js';
-import { ACCESS } from '../../domain/permissions.js';
+import { canEditPay } from '../../domain/payroll/payAccess.js';
 import { queryLatestPayrollPeriod } from '../../domain/queries/payroll.js';
-import { assertAccess } from '../core/authorize.js';
+import { assertAccess, createPermissionError } from '../core/authorize.js';
 
 export function assertCanReadPay(user, subjectId) {
   if (user.id !== subjectId) assertAccess(user, 'payroll.manage');
 }
 
-/** Only the owner changes their own pay. */
 export function assertCanEditPay(user, subjectId) {
-  if (user.id === subjectId) assertAccess(user, ACCESS.owner);
+  if (!canEditPay(user, subjectId)) throw createPermissionError(`user ${user.id} may not edit the pay of ${subjectId}`);
 }
 
 export async function loadLatestPeriod(documents) {

@@ -1,0 +1,62 @@
+import { getMethodTotal } from '../../domain/closing/dayReport.js';
+import { closeDaySchema } from '../../domain/closing/schemas.js';
+import { subtractAmount } from '../../domain/money.js';
+import { amountSchema } from '../../domain/schemas.js';
+import { addDays } from '../../domain/time.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
+import { useSheetForm } from '../../hooks/useSheetForm';
+import { describeVariance } from '../../lib/closing/formatClosing';
+import { useStaff } from '../../providers/StaffContext';
+import { AmountField } from '../form/AmountField';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+import { Banner } from '../ui/Banner';
+
+function MobileComparison({ recordedAmount, typedAmount }) {
+  const format = useFormat();
+  const { data: providerAmount } = amountSchema.safeParse(typedAmount);
+  if (!providerAmount) return null;
+  const { label, tone } = describeVariance(format, subtractAmount(providerAmount, recordedAmount));
+  return <Banner tone={tone} message={format.t('closing.mobileComparison', { result: label })} />;
+}
+
+export function CloseDaySheet({ day, onClose }) {
+  const { t, formatDate, formatMoney } = useFormat();
+  const { store } = useStaff();
+  const today = useToday();
+  const { date, report } = day;
+  const dayName = formatDate(date, 'medium');
+  const recordedAmount = getMethodTotal(report, 'mobile');
+  const form = useSheetForm({
+    commandName: 'closeDay',
+    schema: closeDaySchema,
+    input: { storeId: store.id, date },
+    initialValues: { providerMobileTotal: '', note: '' },
+    successMessage: t('closing.hint.closed', { day: dayName }),
+    onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('closing.closeDate', { day: dayName })}
+      subtitle={t('closing.closeHint')}
+      submitLabel={t('closing.closeWith', { amount: formatMoney(report.totals.revenue) })}
+      onClose={onClose}
+    >
+      {date === today && (
+        <Banner tone="warning" message={t('closing.earlyClose', { day: formatDate(addDays(date, 1), 'medium') })} />
+      )}
+      {report.carriedBills.length > 0 && (
+        <Banner message={t('closing.carriedCount', { count: report.carriedBills.length })} />
+      )}
+      <AmountField
+        name="providerMobileTotal"
+        label={t('closing.providerTotalLabel')}
+        hint={t('closing.providerTotalHint', { amount: formatMoney(recordedAmount) })}
+      />
+      <MobileComparison recordedAmount={recordedAmount} typedAmount={form.values.providerMobileTotal} />
+      <TextField name="note" label={t('common.note')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { addDeductionSchema } from '../../domain/payroll/schemas.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useSheetForm } from '../../hooks/useSheetForm';
+import { AmountField } from '../form/AmountField';
+import { FormSheet } from '../form/FormSheet';
+import { TextField } from '../form/TextField';
+
+export function DeductionSheet({ line, onClose }) {
+  const { t, formatMonth } = useFormat();
+  const form = useSheetForm({
+    commandName: 'addDeduction',
+    schema: addDeductionSchema,
+    input: { userId: line.userId, month: line.period },
+    initialValues: { amount: '', reason: '' },
+    successMessage: t('common.saved'),
+    onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('payroll.addDeduction')}
+      subtitle={`${line.userName} · ${formatMonth(line.period)}`}
+      onClose={onClose}
+    >
+      <AmountField name="amount" label={t('common.amount')} />
+      <TextField name="reason" label={t('common.reason')} hint={t('payroll.deductionHint', { name: line.userName })} />
+    </FormSheet>
+  );
+}
