@@ -28,5 +28,5 @@ export const SESSION_COMMAND_SCHEMAS = {
   setSessionPackage: baseSchema.extend(packageFields),
 };
 
-export const removalFormSchema = z.object({ reason: reasonSchema });
+export const removalFormSchema = z.object({ qty: qtySchema, reason: reasonSchema });
 export const detachFormSchema = z.object({ note: noteSchema });

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
-import { TabHeader } from '../../../components/shell/TabHeader';
-import { Screen } from '../../../components/ui/Screen';
+import { TablesScreen } from '../../../components/tables/TablesScreen';
 
 export default function TablesRoute() {
-  const { t } = useTranslation();
   return (
     <AccessGuard access="table.operate">
-      <Screen isTab header={<TabHeader title={t('tabs.tables')} />} />
+      <TablesScreen />
     </AccessGuard>
   );
 }

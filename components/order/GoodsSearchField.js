@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DomainError } from '../../domain/errors.js';
+import { findGoodsByBarcode } from '../../domain/stock/barcode.js';
+import { useFeedback } from '../../hooks/useFeedback';
+import { IconButton } from '../ui/IconButton';
+import { ScanSheet } from '../ui/ScanSheet';
+import { SearchField } from '../ui/SearchField';
+
+const SCANNED_DIGITS = /^\d{8,}$/;
+
+function createNoMatchError(text) {
+  return new DomainError('NO_GOODS_MATCH', `no goods match ${JSON.stringify(text)}`, { text });
+}
+
+/** The return key, which a USB scanner also sends, adds the goods with that barcode or else `bestMatch`. */
+export function GoodsSearchField({ inputRef, goods, value, bestMatch, onChangeText, onAddGoods }) {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const [isScanning, setIsScanning] = useState(false);
+
+  async function addByBarcode(code) {
+    const item = findGoodsByBarcode(goods, code);
+    if (!item) throw createNoMatchError(code);
+    await onAddGoods(item);
+  }
+
+  // Not a guarded action: a scan must count although the one before it is still being stored.
+  function handleSubmit() {
+    const text = value.trim();
+    if (!text) return;
+    onChangeText('');
+    // An unknown barcode must never add goods with a similar one.
+    const item = findGoodsByBarcode(goods, text) ?? (SCANNED_DIGITS.test(text) ? null : bestMatch);
+    if (item) onAddGoods(item).catch(showError);
+    else showError(createNoMatchError(text));
+  }
+
+  return (
+    <>
+      <SearchField
+        ref={inputRef}
+        label={t('order.searchGoods')}
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={handleSubmit}
+        enterKeyHint="enter"
+        blurOnSubmit={false}
+        trailing={
+          <IconButton
+            isPlain
+            icon="maximize"
+            color="muted"
+            label={t('order.scan')}
+            onPress={() => setIsScanning(true)}
+          />
+        }
+      />
+      {isScanning && (
+        <ScanSheet
+          title={t('order.scan')}
+          label={t('order.barcode')}
+          onCode={addByBarcode}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </>
+  );
+}

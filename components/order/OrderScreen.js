@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCounterKeyboard } from '../../hooks/sessions/useCounterKeyboard';
+import { NEW_SALE_ID, useOrder } from '../../hooks/sessions/useOrder';
+import { useSessionTotals } from '../../hooks/sessions/useSessionTotals';
+import { sizes } from '../../lib/design/tokens';
+import { useStaff } from '../../providers/StaffContext';
+import { SyncBanner } from '../sync/SyncBanner';
+import { EmptyState } from '../ui/EmptyState';
+import { ResourceScreen } from '../ui/ResourceScreen';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { OrderBody } from './OrderBody';
+import { OrderFooter } from './OrderFooter';
+import { OrderHeader } from './OrderHeader';
+
+function OpenOrder({ session, isPane, onAddGoods }) {
+  const { can } = useStaff();
+  const totals = useSessionTotals(session);
+  const searchInputRef = useRef(null);
+
+  const handleSettle = useCallback(() => {
+    if (session.id !== NEW_SALE_ID && can('table.settle')) router.push(`/settle/${session.id}`);
+  }, [session.id, can]);
+  useCounterKeyboard({ inputRef: searchInputRef, onSettle: handleSettle });
+
+  return (
+    <Screen
+      scroll={false}
+      maxWidth={sizes.formWidth}
+      header={<OrderHeader session={session} isPane={isPane} />}
+      footer={<OrderFooter session={session} amountDue={totals.amountDue} onSettle={handleSettle} />}
+    >
+      <OrderBody
+        session={session}
+        totals={totals}
+        isPane={isPane}
+        searchInputRef={searchInputRef}
+        onAddGoods={onAddGoods}
+      />
+    </Screen>
+  );
+}
+
+function ClosedOrder() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('order.title')} />}>
+      <SyncBanner />
+      <EmptyState
+        icon="check-circle"
+        title={t('order.closed')}
+        message={t('order.closedHint')}
+        action={{ label: t('order.backToTables'), onPress: () => router.dismissTo('/tables') }}
+      />
+    </Screen>
+  );
+}
+
+/** One unsettled bill, as a route or (`isPane`) beside the grid. `onCreated` receives the id of a new counter sale. */
+export function OrderScreen({ sessionId, isPane = false, onCreated }) {
+  const { t } = useTranslation();
+  const { resource, addGoods } = useOrder(sessionId, { onCreated });
+  if (resource.data === null) return <ClosedOrder />;
+  return (
+    <ResourceScreen title={t('order.title')} resource={resource}>
+      {(session) => <OpenOrder session={session} isPane={isPane} onAddGoods={addGoods} />}
+    </ResourceScreen>
+  );
+}

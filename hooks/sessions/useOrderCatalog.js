@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { queryStockLevels } from '../../domain/queries/stock.js';
+import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
+import { addMonths, getMonth } from '../../domain/time.js';
+import { listPopularGoods } from '../../lib/sessions/popularGoods';
+import { useStaff } from '../../providers/StaffContext';
+import { useCatalog } from '../stock/useCatalog';
+import { useToday } from '../useNow';
+import { useCollection, useDocuments } from '../useSubscription';
+
+const NO_ITEMS = [];
+
+/**
+ * What the Order screen sells, all cached: `resource` (for its states), `goods`, `categories`, `popularGoods`, and
+ * `stockQuantities`, a Map by goods id that is null until it has loaded.
+ */
+export function useOrderCatalog() {
+  const { store } = useStaff();
+  const month = getMonth(useToday());
+  const resource = useCatalog();
+  const { goods = NO_ITEMS, categories = NO_ITEMS } = resource.data ?? {};
+  const salesPaths = [month, addMonths(month, -1)].map((salesMonth) => `stores/${store.id}/goodsSales/${salesMonth}`);
+  const sales = useDocuments(salesPaths, { isCached: true, dataKey: `goodsSales/${store.id}` }).data;
+  const levels = useCollection(queryStockLevels({ storeId: store.id }), { isCached: true }).data;
+
+  const popularGoods = useMemo(() => listPopularGoods(goods, sales ?? NO_ITEMS), [goods, sales]);
+  const stockQuantities = useMemo(
+    () => (levels ? mapWarehouseQuantities(levels, store.salesWarehouseId) : null),
+    [levels, store.salesWarehouseId],
+  );
+  return { resource, goods, categories, popularGoods, stockQuantities };
+}
