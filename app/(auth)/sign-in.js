@@ -1,5 +1,7 @@
-import { TableIllustration } from '../../components/ui/TableIllustration';
+import { NoChainScreen } from '../../components/auth/NoChainScreen';
+import { SignInScreen } from '../../components/auth/SignInScreen';
+import { useAccount } from '../../providers/AccountProvider';
 
 export default function SignInRoute() {
-  return <TableIllustration />;
+  return useAccount().account ? <NoChainScreen /> : <SignInScreen />;
 }

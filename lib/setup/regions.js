@@ -11,7 +11,7 @@ registerLocale(chineseCountries);
 const FALLBACK_COUNTRIES = { en: 'US', zh: 'CN' };
 const COUNTRIES = getCountries().filter((country) => getName(country, 'en') && countryToCurrency[country]);
 
-function getCountryName(country, language) {
+export function getCountryName(country, language) {
   return getName(country, language, { select: 'alias' }) ?? getName(country, 'en');
 }
 

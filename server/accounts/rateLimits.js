@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
   codesByAddress: { maxCount: 100, windowMs: HOUR_MS },
   passwordAttempts: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   passwordAttemptsByAddress: { maxCount: 100, windowMs: 15 * MINUTE_MS },
+  hallLookupsByAddress: { maxCount: 600, windowMs: HOUR_MS },
   invitationsBySender: { maxCount: 100, windowMs: DAY_MS },
 };
 

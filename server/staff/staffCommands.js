@@ -1,5 +1,6 @@
 import { DomainError } from '../../domain/errors.js';
 import { ACCESS, OWNER_ROLE_ID } from '../../domain/permissions.js';
+import { queryStores } from '../../domain/queries/core.js';
 import { queryUsers } from '../../domain/queries/staff.js';
 import { updateProfileSchema, updateStaffSchema, userIdSchema } from '../../domain/staff/schemas.js';
 import { getStaffAccountPath } from '../core/claims.js';
@@ -31,10 +32,8 @@ async function handleUpdateStaff(context, { userId, name, roleId, storeIds }) {
   const access = await loadGrantedAccess(context, { roleId, storeIds });
   if (roleId !== OWNER_ROLE_ID) await assertNotLastOwner(context, staffUser);
   writeAccessChange(context, staffUser, { name, ...access });
-  await updateCoach(context, userId, (coach) => ({
-    name,
-    storeIds: access.allStores ? coach.storeIds : access.storeIds,
-  }));
+  const coachStoreIds = access.allStores ? (await context.documents.list(queryStores())).map(({ id }) => id) : storeIds;
+  await updateCoach(context, userId, () => ({ name, storeIds: coachStoreIds }));
   return { userIds: [userId] };
 }
 
@@ -43,7 +42,7 @@ async function handleDeactivateStaff(context, { userId }) {
   if (!staffUser.active) return { userIds: [] };
   await assertNotLastOwner(context, staffUser);
   writeAccessChange(context, staffUser, { active: false, deactivatedAt: context.now });
-  await updateCoach(context, userId, (coach) => ({ active: false, wasActive: coach.active }));
+  await updateCoach(context, userId, () => ({ active: false }));
   return { userIds: [userId] };
 }
 
@@ -53,7 +52,7 @@ async function handleReactivateStaff(context, { userId }) {
   const { chainId } = await context.documents.getRequired(getStaffAccountPath(userId));
   if (chainId !== context.chainId) throw new DomainError('ALREADY_STAFF', `account ${userId} has joined another chain`);
   writeAccessChange(context, staffUser, { active: true, deactivatedAt: null });
-  await updateCoach(context, userId, (coach) => ({ active: coach.wasActive ?? coach.active }));
+  await updateCoach(context, userId, (coach) => ({ active: coach.isOffered }));
   return { userIds: [userId] };
 }
 

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { MeScreen } from '../../../components/me/MeScreen';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
-import { TabHeader } from '../../../components/shell/TabHeader';
-import { Screen } from '../../../components/ui/Screen';
 
 export default function MeRoute() {
-  const { t } = useTranslation();
   return (
     <AccessGuard access="staff">
-      <Screen isTab header={<TabHeader title={t('tabs.me')} />} />
+      <MeScreen />
     </AccessGuard>
   );
 }

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatIdentifier } from '../../domain/accounts/identifier.js';
+import { useAccount } from '../../providers/AccountProvider';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { WelcomeScreen } from './WelcomeScreen';
+
+/** For a signed-in account that is staff nowhere. */
+export function NoChainScreen() {
+  const { t } = useTranslation();
+  const { account, runtime, signOut } = useAccount();
+  const { api } = runtime;
+
+  // A chain that was created just before the app closed is missing from the token until this runs.
+  useEffect(() => {
+    api.refreshClaims().catch((error) => console.warn('claims were not refreshed', error));
+  }, [api]);
+
+  return (
+    <WelcomeScreen
+      title={t('signIn.noChainTitle')}
+      message={t('signIn.noChainMessage', { identifier: formatIdentifier(account.phone ?? account.email) })}
+      footer={<Button flex={1} variant="secondary" icon="log-out" label={t('shell.signOut')} onPress={signOut} />}
+    >
+      <RowGroup>
+        <ListRow
+          icon="mail"
+          tone="info"
+          title={t('signIn.noChainStaff')}
+          subtitle={t('signIn.noChainStaffHint')}
+          onPress={signOut}
+        />
+        <ListRow
+          icon="plus"
+          title={t('signIn.newHall')}
+          subtitle={t('signIn.noChainOwnerHint')}
+          onPress={() => router.push('/new-hall')}
+        />
+      </RowGroup>
+      <Banner message={t('signIn.noChainMember')} />
+    </WelcomeScreen>
+  );
+}
