@@ -1,7 +1,12 @@
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
-import { ListRow } from '../ui/ListRow';
+import { spacing } from '../../lib/design/tokens';
+import { Column } from '../ui/Column';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 
-const MOVE_STYLES = {
+const ROW_STYLE = { paddingVertical: spacing.sm };
+const MOVE_ICONS = {
   purchase: { icon: 'download', tone: 'accent' },
   transfer: { icon: 'repeat', tone: 'info' },
   sale: { icon: 'shopping-bag', tone: 'neutral' },
@@ -16,6 +21,10 @@ function getMoveType(move) {
   return move.kind;
 }
 
+function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** A StockMove as the store `stock.store` sees it. `showsGoods` is for a list that mixes goods. */
 export function MoveRow({ move, stock: { store, warehouses }, showsGoods = false }) {
   const { t, formatDateTime, formatMoney, formatQty, formatQtyChange, formatWarehouse } = useStockFormat();
@@ -24,30 +33,39 @@ export function MoveRow({ move, stock: { store, warehouses }, showsGoods = false
   const qtyChange = (to?.storeId === store.id ? move.qty : 0) - (from?.storeId === store.id ? move.qty : 0);
   const isApplied = move.status === 'approved';
   const appliedColor = qtyChange > 0 ? 'accent' : 'text';
-  const typeLabel = t(`stock.moveTypes.${type}`);
   const warehousePath = [from, to]
     .filter(Boolean)
     .map((warehouse) => formatWarehouse(warehouse, store.id))
     .join(' → ');
-  const description = [
-    showsGoods && typeLabel,
-    move.kind !== 'sale' && warehousePath,
-    type === 'count' &&
-      t('stock.countedOfExpected', { counted: formatQty(move.countedQty), expected: formatQty(move.expectedQty) }),
+  const detailLines = [
+    joinParts(
+      move.kind !== 'sale' && warehousePath,
+      type === 'purchase' && move.unitCost && t('stock.each', { amount: formatMoney(move.unitCost) }),
+      type === 'count' &&
+        t('stock.countedOfExpected', { counted: formatQty(move.countedQty), expected: formatQty(move.expectedQty) }),
+    ),
+    move.note,
+    joinParts(formatDateTime(move.at, store.timezone), move.byUserName),
   ];
-  const subtitle = [description, [formatDateTime(move.at, store.timezone), move.byUserName, move.note]]
-    .map((parts) => parts.filter(Boolean).join(' · '))
-    .filter(Boolean)
-    .join('\n');
-  const costText = type === 'purchase' && move.unitCost && t('stock.each', { amount: formatMoney(move.unitCost) });
   return (
-    <ListRow
-      {...MOVE_STYLES[type]}
-      title={showsGoods ? move.goodsName : typeLabel}
-      subtitle={subtitle}
-      value={qtyChange === 0 ? formatQty(move.qty) : formatQtyChange(qtyChange)}
-      valueColor={isApplied ? appliedColor : 'muted'}
-      valueDetail={isApplied ? costText : t(`stock.moveStatus.${move.status}`)}
-    />
+    <Row accessible align="flex-start" gap="sm" style={ROW_STYLE}>
+      <IconTile {...MOVE_ICONS[type]} />
+      <Column gap="none" fill>
+        <Row justify="space-between" align="flex-start">
+          <Text variant="strong">{joinParts(showsGoods && move.goodsName, t(`stock.moveTypes.${type}`))}</Text>
+          <Text variant="number" color={isApplied ? appliedColor : 'muted'} style={{ flexShrink: 0 }}>
+            {qtyChange === 0 ? formatQty(move.qty) : formatQtyChange(qtyChange)}
+          </Text>
+        </Row>
+        {!isApplied && (
+          <Text variant="meta" color={move.status === 'pending' ? 'warning' : 'danger'}>
+            {t(`stock.moveStatus.${move.status}`)}
+          </Text>
+        )}
+        <Text variant="meta" color="muted">
+          {detailLines.filter(Boolean).join('\n')}
+        </Text>
+      </Column>
+    </Row>
   );
 }

@@ -12,13 +12,10 @@ import { listLinkedGoodsIds } from '../../lib/stock/stockRoutes';
 import { AmountField } from '../form/AmountField';
 import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
-import { Grid } from '../ui/Grid';
 import { ResourceScreen } from '../ui/ResourceScreen';
 import { ValueRow } from '../ui/ValueRow';
 import { StockLinesField } from './StockLinesField';
 import { WarehouseField } from './WarehouseField';
-
-const BLANK_FIELDS = { qty: '', unitCost: '' };
 
 function PurchaseForm({ stock, goodsId, qty = '' }) {
   const { t, formatMoney, formatQty } = useStockFormat();
@@ -30,7 +27,7 @@ function PurchaseForm({ stock, goodsId, qty = '' }) {
     input: { storeId: store.id },
     initialValues: {
       warehouseId: store.salesWarehouseId,
-      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, ...BLANK_FIELDS, qty })),
+      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, qty })),
       note: '',
     },
     onSuccess() {
@@ -46,20 +43,12 @@ function PurchaseForm({ stock, goodsId, qty = '' }) {
 
   function renderFields({ prefix, goods }) {
     return (
-      <Grid>
-        <TextField
-          name={`${prefix}.qty`}
-          label={t('stock.qty')}
-          aria-label={`${t('stock.qty')}, ${goods.name}`}
-          inputMode="numeric"
-        />
-        <AmountField
-          name={`${prefix}.unitCost`}
-          label={t('stock.unitCost')}
-          aria-label={`${t('stock.unitCost')}, ${goods.name}`}
-          placeholder={lastCosts[goods.id] ?? t('stock.optional')}
-        />
-      </Grid>
+      <AmountField
+        name={`${prefix}.unitCost`}
+        label={t('stock.unitCost')}
+        aria-label={`${t('stock.unitCost')}, ${goods.name}`}
+        placeholder={lastCosts[goods.id] ?? t('stock.optional')}
+      />
     );
   }
 
@@ -68,7 +57,7 @@ function PurchaseForm({ stock, goodsId, qty = '' }) {
       <WarehouseField stock={stock} name="warehouseId" label={t('stock.intoWarehouse')} />
       <StockLinesField
         stock={stock}
-        blankFields={BLANK_FIELDS}
+        qtyLabel={t('stock.qty')}
         getDetail={(id) => t('stock.inStock', { qty: formatQty(quantities.get(id) ?? 0) })}
         renderFields={renderFields}
       />

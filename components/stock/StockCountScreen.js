@@ -15,8 +15,6 @@ import { CountReviewSheet } from './CountReviewSheet';
 import { StockLinesField } from './StockLinesField';
 import { WarehouseField } from './WarehouseField';
 
-const BLANK_FIELDS = { countedQty: '' };
-
 function StockCountForm({ stock, goodsId }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
@@ -29,7 +27,7 @@ function StockCountForm({ stock, goodsId }) {
     input: { storeId: store.id },
     initialValues: {
       warehouseId: store.salesWarehouseId,
-      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, ...BLANK_FIELDS })),
+      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, countedQty: '' })),
       note: '',
     },
     onSubmit: setReviewedCount,
@@ -56,18 +54,7 @@ function StockCountForm({ stock, goodsId }) {
     >
       <Banner message={t('stock.countHint')} />
       <WarehouseField stock={stock} name="warehouseId" label={t('stock.warehouse')} />
-      <StockLinesField
-        stock={stock}
-        blankFields={BLANK_FIELDS}
-        renderFields={({ prefix, goods }) => (
-          <TextField
-            name={`${prefix}.countedQty`}
-            label={t('stock.counted')}
-            aria-label={`${t('stock.counted')}, ${goods.name}`}
-            inputMode="numeric"
-          />
-        )}
-      />
+      <StockLinesField stock={stock} qtyName="countedQty" qtyLabel={t('stock.counted')} />
       <TextField name="note" label={t('common.note')} placeholder={t('stock.optional')} />
       {reviewedCount && !isSaved && (
         <CountReviewSheet count={reviewedCount} onConfirm={saveCount} onClose={() => setReviewedCount(null)} />

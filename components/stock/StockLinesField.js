@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useFormField';
+import { stockSizes } from '../../lib/design/stock';
+import { spacing } from '../../lib/design/tokens';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Field } from '../ui/Field';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { GoodsPickerSheet } from './GoodsPickerSheet';
+import { StockLine } from './StockLine';
+
+const QTY_HEADING_STYLE = { width: stockSizes.qtyInputWidth + spacing.sm };
 
 /**
- * The `lines` of a stock form. A new line is `{ goodsId, ...blankFields }`. `renderFields({ prefix, goods })` draws
- * the inputs of one line, and `getDetail(goodsId)` gives the text under its name.
+ * The `lines` of a stock form, each `{ goodsId, [qtyName] }`. `getDetail(goodsId)` gives the text under a name, and
+ * `renderFields({ prefix, goods })` any further inputs of a line.
  */
-export function StockLinesField({ stock, blankFields, getDetail, renderFields }) {
+export function StockLinesField({ stock, qtyName = 'qty', qtyLabel, getDetail, renderFields }) {
   const { t } = useTranslation();
   const { value: lines, error, setValue } = useFormField('lines');
   const [isPicking, setIsPicking] = useState(false);
@@ -22,7 +25,7 @@ export function StockLinesField({ stock, blankFields, getDetail, renderFields })
 
   function addLines(goodsIds) {
     const newIds = goodsIds.filter((goodsId) => !selectedIds.includes(goodsId));
-    setValue([...lines, ...newIds.map((goodsId) => ({ goodsId, ...blankFields }))]);
+    setValue([...lines, ...newIds.map((goodsId) => ({ goodsId, [qtyName]: '' }))]);
   }
 
   function removeLine(goodsId) {
@@ -31,32 +34,31 @@ export function StockLinesField({ stock, blankFields, getDetail, renderFields })
 
   function renderLine({ goodsId }, index) {
     const goods = stock.goods.find(({ id }) => id === goodsId);
+    const prefix = `lines.${index}`;
     return (
-      <Card key={goodsId} isSubtle gap="xxs">
-        <Row>
-          <Column gap="none" fill>
-            <Text variant="strong">{goods.name}</Text>
-            {getDetail && (
-              <Text variant="meta" color="muted">
-                {getDetail(goodsId)}
-              </Text>
-            )}
-          </Column>
-          <IconButton
-            icon="trash-2"
-            isPlain
-            color="muted"
-            label={t('stock.removeLine', { name: goods.name })}
-            onPress={() => removeLine(goodsId)}
-          />
-        </Row>
-        {renderFields({ prefix: `lines.${index}`, goods })}
-      </Card>
+      <StockLine
+        key={goodsId}
+        goods={goods}
+        detail={getDetail?.(goodsId)}
+        qtyName={`${prefix}.${qtyName}`}
+        qtyLabel={qtyLabel}
+        onRemove={() => removeLine(goodsId)}
+      >
+        {renderFields?.({ prefix, goods })}
+      </StockLine>
     );
   }
 
   return (
-    <Field label={t('stock.goods')} error={error && lines.length === 0 ? t('stock.noLines') : error}>
+    <Field error={error && lines.length === 0 ? t('stock.noLines') : error}>
+      <Row justify="space-between">
+        <Text variant="control">{t('stock.goods')}</Text>
+        {lines.length > 0 && (
+          <Text variant="control" style={QTY_HEADING_STYLE}>
+            {qtyLabel}
+          </Text>
+        )}
+      </Row>
       <Column gap="xs">
         {lines.map(renderLine)}
         <Button variant="secondary" icon="plus" label={t('stock.chooseGoods')} onPress={() => setIsPicking(true)} />

@@ -15,8 +15,6 @@ import { ResourceScreen } from '../ui/ResourceScreen';
 import { StockLinesField } from './StockLinesField';
 import { WarehouseField } from './WarehouseField';
 
-const BLANK_FIELDS = { qty: '' };
-
 function TransferForm({ stock, goodsId }) {
   const { t, formatQty, formatWarehouse } = useStockFormat();
   const { showSuccess } = useFeedback();
@@ -30,7 +28,7 @@ function TransferForm({ stock, goodsId }) {
     initialValues: {
       fromWarehouseId: reserveWarehouse?.id ?? store.salesWarehouseId,
       toWarehouseId: reserveWarehouse ? store.salesWarehouseId : null,
-      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, ...BLANK_FIELDS })),
+      lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, qty: '' })),
       note: '',
     },
     onSuccess() {
@@ -64,16 +62,8 @@ function TransferForm({ stock, goodsId }) {
       />
       <StockLinesField
         stock={stock}
-        blankFields={BLANK_FIELDS}
+        qtyLabel={t('stock.qty')}
         getDetail={(id) => t('stock.available', { qty: formatQty(quantities.get(id) ?? 0) })}
-        renderFields={({ prefix, goods }) => (
-          <TextField
-            name={`${prefix}.qty`}
-            label={t('stock.qty')}
-            aria-label={`${t('stock.qty')}, ${goods.name}`}
-            inputMode="numeric"
-          />
-        )}
       />
       <TextField name="note" label={t('common.note')} placeholder={t('stock.optional')} />
       <Banner message={t('stock.transferHint')} />

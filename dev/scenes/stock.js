@@ -44,13 +44,16 @@ const managerScenes = [
   {
     name: 'stock-transfer-error',
     route: withGoods('/transfers/new?goodsId=', 'Cola'),
-    prepare: fillFields({ 'Quantity, Cola': '500' }, 'Ask for approval'),
+    async prepare(page) {
+      await fillFields({ 'Quantity, Cola': '500' }, 'Ask for approval')(page);
+      await page.getByText(/^Not enough/).waitFor();
+    },
   },
   { name: 'stock-count', route: withGoods('/stock-counts/new?goodsId=', 'Peanuts', 'Cola') },
   {
     name: 'stock-count-review',
     route: withGoods('/stock-counts/new?goodsId=', 'Peanuts', 'Craft lager'),
-    prepare: fillFields({ 'Counted, Peanuts': '4', 'Counted, Craft lager': '96' }, 'Review count'),
+    prepare: fillFields({ 'Counted, Peanuts': '4', 'Counted, Craft lager': '160' }, 'Review count'),
   },
   { name: 'stock-history', route: '/stock-history' },
   { name: 'stock-categories', route: '/categories' },

@@ -1,5 +1,7 @@
-import { DAY_MS, HOUR_MS } from '../../../domain/time.js';
+import { addDays, getStoreDate, getTimestamp, HOUR_MS } from '../../../domain/time.js';
 import { DEMO_GOODS } from '../demoGoods.js';
+
+const SHORT_DELIVERIES = { Peanuts: 6, 'Tip shaper': 3 };
 
 async function createGoods(owner) {
   const goods = [];
@@ -14,16 +16,24 @@ async function createGoods(owner) {
 
 /** Goods with stock in each store. Riverside also has a storeroom, two low goods and a transfer awaiting approval. */
 export async function seedGoods({ now, clock, staff: { owner, manager }, stores }) {
-  clock.setTime(now - 9 * DAY_MS);
+  function setDaysAgo(dayCount, time) {
+    const date = addDays(getStoreDate(stores.riverside, now), -dayCount);
+    clock.setTime(getTimestamp({ date, time, timezone: stores.riverside.timezone }));
+  }
+
+  setDaysAgo(9, '11:20');
   const goods = await createGoods(owner);
   const getGoodsId = (name) => goods.find((item) => item.name === name).goodsId;
-  const lines = goods.filter(({ qty }) => qty).map(({ goodsId, qty, cost }) => ({ goodsId, qty, unitCost: cost }));
   for (const store of Object.values(stores)) {
+    const shortDeliveries = store === stores.riverside ? SHORT_DELIVERIES : {};
+    const lines = goods
+      .filter(({ qty }) => qty)
+      .map(({ goodsId, name, qty, cost }) => ({ goodsId, qty: shortDeliveries[name] ?? qty, unitCost: cost }));
     await owner.execute('receivePurchase', { storeId: store.id, lines, note: 'Huadong Wholesale' });
   }
 
   const storeId = stores.riverside.id;
-  clock.setTime(now - 4 * DAY_MS);
+  setDaysAgo(4, '14:05');
   const { warehouseId } = await manager.execute('saveWarehouse', { storeId, name: 'Storeroom' });
   await manager.execute('receivePurchase', {
     storeId,
@@ -32,7 +42,7 @@ export async function seedGoods({ now, clock, staff: { owner, manager }, stores 
     note: 'Huadong Wholesale',
   });
 
-  clock.setTime(now - DAY_MS);
+  setDaysAgo(1, '10:30');
   await manager.execute('countStock', {
     storeId,
     lines: [
