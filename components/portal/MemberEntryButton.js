@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DomainError } from '../../domain/errors.js';
+import { getHallRoute, parseHallLink } from '../../domain/portal/hallLink.js';
+import { loadLastHallId } from '../../lib/portal/lastHall';
+import { Button } from '../ui/Button';
+import { ScanSheet } from '../ui/ScanSheet';
+
+function openHallLink(text) {
+  const chainId = parseHallLink(text);
+  if (!chainId) throw new DomainError('NOT_A_HALL_LINK', `text ${JSON.stringify(text)} is not a hall's link`);
+  router.push(getHallRoute(chainId));
+}
+
+/** Takes a member who started the app without a link to their last hall, or scans a hall's QR code. */
+export function MemberEntryButton() {
+  const { t } = useTranslation();
+  const [isScanning, setIsScanning] = useState(false);
+
+  async function handlePress() {
+    const chainId = await loadLastHallId();
+    if (chainId) router.push(getHallRoute(chainId));
+    else setIsScanning(true);
+  }
+
+  return (
+    <>
+      <Button variant="link" icon="credit-card" label={t('portal.entry')} onPress={handlePress} />
+      {isScanning && (
+        <ScanSheet
+          title={t('portal.scanHall')}
+          label={t('portal.hallLink')}
+          onCode={openHallLink}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </>
+  );
+}

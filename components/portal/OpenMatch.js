@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
+import { useCommand } from '../../hooks/useCommand';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useMembership } from '../../providers/MembershipContext';
+import { Badge } from '../ui/Badge';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+
+const TONE_BY_STATE = { open: 'accent', booked: 'info', full: 'neutral' };
+
+function getSlotState(slot, bookings) {
+  if (bookings.some(({ slotId }) => slotId === slot.id)) return 'booked';
+  return slot.freeCount > 0 ? 'open' : 'full';
+}
+
+/** A match with its slots. `bookings` are the member's own. */
+export function OpenMatch({ match, bookings }) {
+  const { t } = useTranslation();
+  const { chainId } = useMembership();
+  const { showSuccess } = useFeedback();
+  const { getStore, formatStart } = useStoreTimeFormat();
+  const bookOwnMatch = useCommand('bookOwnMatch');
+  const [chosenSlot, setChosenSlot] = useState(null);
+  const storeName = getStore(match.storeId).name;
+
+  async function handleConfirm() {
+    await bookOwnMatch({ chainId, matchId: match.id, slotId: chosenSlot.id });
+    showSuccess(t('portal.matches.success'));
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="award"
+          tone="warning"
+          title={match.name}
+          subtitle={[storeName, match.note].filter(Boolean).join(' · ')}
+        />
+        {match.slots.map((slot) => {
+          const state = getSlotState(slot, bookings);
+          return (
+            <ListRow
+              key={slot.id}
+              title={formatStart(slot.startAt, match.storeId)}
+              subtitle={t('portal.matches.placeCount', { count: slot.freeCount })}
+              trailing={<Badge label={t(`portal.matches.states.${state}`)} tone={TONE_BY_STATE[state]} />}
+              onPress={state === 'open' ? () => setChosenSlot(slot) : undefined}
+            />
+          );
+        })}
+      </RowGroup>
+      {chosenSlot && (
+        <ConfirmSheet
+          title={match.name}
+          message={`${formatStart(chosenSlot.startAt, match.storeId)} · ${storeName}`}
+          confirmLabel={t('portal.matches.book')}
+          onConfirm={handleConfirm}
+          onClose={() => setChosenSlot(null)}
+        />
+      )}
+    </>
+  );
+}

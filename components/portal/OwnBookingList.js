@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
+import { useCommand } from '../../hooks/useCommand';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useMembership } from '../../providers/MembershipContext';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { SectionHeader } from '../ui/SectionHeader';
+
+/** The member's match places and reserved tables, soonest first, each of which they can cancel. */
+export function OwnBookingList({ bookings, reservations }) {
+  const { t } = useTranslation();
+  const { chainId } = useMembership();
+  const { showSuccess } = useFeedback();
+  const { getStore, formatStart } = useStoreTimeFormat();
+  const cancelOwnBooking = useCommand('cancelOwnBooking');
+  const cancelOwnReservation = useCommand('cancelOwnReservation');
+  const [chosenEntry, setChosenEntry] = useState(null);
+
+  const entries = [
+    ...bookings.map(({ id, storeId, eventName, slot }) => ({
+      id,
+      storeId,
+      startAt: slot,
+      icon: 'award',
+      title: eventName,
+      cancel: () => cancelOwnBooking({ chainId, bookingId: id }),
+    })),
+    ...reservations.map(({ id, storeId, tableLabel, startAt }) => ({
+      id,
+      storeId,
+      startAt,
+      icon: 'grid',
+      title: t('members.tableBill', { label: tableLabel }),
+      cancel: () => cancelOwnReservation({ chainId, reservationId: id }),
+    })),
+  ].sort((left, right) => left.startAt - right.startAt);
+  if (entries.length === 0) return null;
+
+  const formatDetail = ({ startAt, storeId }) => `${formatStart(startAt, storeId)} · ${getStore(storeId).name}`;
+
+  async function handleConfirm() {
+    await chosenEntry.cancel();
+    showSuccess(t('portal.bookings.cancelled'));
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('portal.bookings.title')} />
+      <RowGroup>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.id}
+            icon={entry.icon}
+            tone="info"
+            title={entry.title}
+            subtitle={formatDetail(entry)}
+            trailing={<Button variant="link" label={t('common.cancel')} onPress={() => setChosenEntry(entry)} />}
+          />
+        ))}
+      </RowGroup>
+      {chosenEntry && (
+        <ConfirmSheet
+          title={chosenEntry.title}
+          message={formatDetail(chosenEntry)}
+          confirmLabel={t('portal.bookings.cancel')}
+          cancelLabel={t('portal.bookings.keep')}
+          isDestructive
+          onConfirm={handleConfirm}
+          onClose={() => setChosenEntry(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getStoreDate } from '../../domain/time.js';
+import { useClockValue } from '../../hooks/useNow';
+import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { HISTORY_LIST_ICONS } from '../../lib/members/history';
+import { useMembership } from '../../providers/MembershipContext';
+import { CardChangeRow } from '../members/CardChangeRow';
+import { MemberCard } from '../members/MemberCard';
+import { VisitRow } from '../members/VisitRow';
+import { CouponRow } from '../promotions/CouponRow';
+import { ChipRow } from '../ui/ChipRow';
+import { ResourceList } from '../ui/ResourceList';
+
+const QUERY_BY_LIST = { cardChanges: 'listOwnCardChanges', visits: 'listOwnVisits', coupons: 'listOwnCoupons' };
+
+export function OwnCardPage() {
+  const { t } = useTranslation();
+  const { chainId, member, tiers, stores, homeStore, reload } = useMembership();
+  const today = useClockValue((now) => getStoreDate(homeStore, now));
+  const [listName, setListName] = useState('cardChanges');
+  const list = usePagedServerQuery(QUERY_BY_LIST[listName], { chainId });
+  const renderers = {
+    cardChanges: (cardChange) => <CardChangeRow cardChange={cardChange} stores={stores} />,
+    visits: (visit) => <VisitRow visit={visit} stores={stores} />,
+    coupons: (coupon) => <CouponRow coupon={coupon} date={today} />,
+  };
+  const header = (
+    <>
+      <MemberCard member={member} tiers={tiers} />
+      <ChipRow
+        options={Object.keys(QUERY_BY_LIST).map((value) => ({ value, label: t(`members.lists.${value}.name`) }))}
+        value={listName}
+        onChange={setListName}
+      />
+    </>
+  );
+  return (
+    <ResourceList
+      resource={{ ...list, retry: () => Promise.all([list.retry(), reload()]) }}
+      header={header}
+      empty={{
+        icon: HISTORY_LIST_ICONS[listName],
+        title: t(`members.lists.${listName}.empty`),
+        message: t(`members.lists.${listName}.emptyHint`),
+      }}
+      renderItem={renderers[listName]}
+    />
+  );
+}
