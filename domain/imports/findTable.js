@@ -21,9 +21,17 @@ function findHeaderRow(kind, rows) {
   return findBest(rows.slice(0, HEADER_SEARCH_ROW_COUNT), (row) => scoreHeaderRow(kind, row));
 }
 
-/** Of several `{ rows }`, such as the sheets of a workbook, the one with the best header for `kind`. */
+/** Recognised titles count first. Without any, the share of rows that have several cells decides. */
+function scoreSheet(kind, { rows }) {
+  if (rows.length === 0) return 0;
+  const matchedCount = countMatchedColumns({ kind, headers: findHeaderRow(kind, rows).cells });
+  const tabularRowCount = rows.filter(({ cells }) => cells.filter(Boolean).length > 1).length;
+  return matchedCount > 0 ? matchedCount : tabularRowCount / (rows.length + 1);
+}
+
+/** Of several `{ rows }`, such as the sheets of a workbook, the one that is most likely a table of `kind`. */
 export function findBestSheet(kind, sheets) {
-  return findBest(sheets, ({ rows }) => (rows.length > 0 ? scoreHeaderRow(kind, findHeaderRow(kind, rows)) : 0));
+  return findBest(sheets, (sheet) => scoreSheet(kind, sheet));
 }
 
 /** Divides `rows`, each `{ rowNumber, cells }` and not blank, into `headers` and the data `rows` below them. */

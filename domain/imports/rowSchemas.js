@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_POINTS } from '../members/schemas.js';
 import { compareAmounts, isPositiveAmount, negateAmount, ZERO_AMOUNT } from '../money.js';
 import { allowBlank, amountSchema, nameSchema } from '../schemas.js';
+import { normalizeSearchTerm } from '../searchTerm.js';
 import { normalizeBarcode } from '../stock/barcode.js';
 import { saveGoodsSchema, stockQtySchema } from '../stock/schemas.js';
 import { voucherCodeSchema } from '../vouchers/schemas.js';
@@ -15,7 +16,7 @@ import {
 } from './cellSchemas.js';
 
 // Square gives an item without variations the single variation "Regular".
-const DEFAULT_VARIATION = /^regular$/i;
+const DEFAULT_VARIATION = 'regular';
 const REVERSAL_TYPE = /撤销|退款|refund|revers|cancel/i;
 
 const stockCellSchema = allowBlank(countCellSchema.pipe(stockQtySchema));
@@ -39,7 +40,7 @@ const goodsRowSchema = z
     tracksStock: allowBlank(flagCellSchema),
   })
   .transform(({ name, variation, ...fields }) => ({
-    name: variation && !DEFAULT_VARIATION.test(variation) ? `${name} ${variation}` : name,
+    name: variation && normalizeSearchTerm(variation) !== DEFAULT_VARIATION ? `${name} ${variation}` : name,
     ...fields,
   }));
 

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { DomainError } from '../../../domain/errors.js';
 import { MAX_COLUMN_COUNT } from '../../../domain/imports/importKinds.js';
 
@@ -8,11 +9,10 @@ const TEXT_MARKER = /^="(.*)"$|^['`]([+\d].*)$/;
 const ZERO_WIDTH_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
 function cleanCell(text) {
-  return text
-    .slice(0, MAX_CELL_LENGTH)
+  return stripVTControlCharacters(text.slice(0, MAX_CELL_LENGTH))
     .normalize('NFC')
     .replace(ZERO_WIDTH_CHARACTER, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(TEXT_MARKER, '$1$2');
 }
