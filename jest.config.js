@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'html-template-tag',
   'html-escaper',
   'uqr',
+  'fuzzysort',
 ];
 
 export default {

@@ -21,7 +21,7 @@ export function createParsedSchema(parseText) {
   return z
     .string()
     .trim()
-    .min(1)
+    .min(1, { abort: true })
     .transform((text, context) => {
       try {
         return parseText(text);

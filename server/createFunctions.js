@@ -5,6 +5,7 @@ import { dispatchCommand } from './core/dispatchCommand.js';
 import { dispatchQuery } from './core/dispatchQuery.js';
 import { createInsightFunctions } from './insights/createInsightFunctions.js';
 import { commands, queries } from './operations.js';
+import { createPortalFunctions } from './portal/createPortalFunctions.js';
 
 const DISPATCHER_OPTIONS = { memory: '1GiB', timeoutSeconds: 300 };
 
@@ -16,5 +17,6 @@ export function createFunctions(services) {
     ...createAccountFunctions(services),
     ...createArchiveFunctions(services),
     ...createInsightFunctions(services),
+    ...createPortalFunctions(services),
   };
 }

@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStaffResource } from '../../hooks/useStaffResource';
-import { useAccount } from '../../providers/AccountProvider';
 import { FormatContext } from '../../providers/FormatContext';
 import { StaffContext } from '../../providers/StaffContext';
+import { SignOutButton } from '../auth/SignOutButton';
 import { PushAlerts } from '../inbox/PushAlerts';
 import { StoreChoiceScreen } from '../setup/StoreChoiceScreen';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ResourceView } from '../ui/ResourceView';
 import { Screen } from '../ui/Screen';
@@ -16,18 +15,16 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 /** Renders `children` once the user, the chain and a store are known. */
 export function StaffGate({ children }) {
   const { t } = useTranslation();
-  const { signOut } = useAccount();
   const { resource, staff, isDeactivated } = useStaffResource();
   const currency = staff?.chain.currency;
   const timezone = staff?.store?.timezone ?? 'UTC';
   const formatSettings = useMemo(() => ({ currency, timezone }), [currency, timezone]);
 
   if (isDeactivated || !staff) {
-    const signOutButton = <Button flex={1} variant="secondary" label={t('shell.signOut')} onPress={signOut} />;
     return (
       <Screen
         header={<ScreenHeader title={t('shell.appName')} onBack={null} />}
-        footer={(isDeactivated || resource.error) && signOutButton}
+        footer={(isDeactivated || resource.error) && <SignOutButton flex={1} />}
       >
         {isDeactivated ? (
           <EmptyState

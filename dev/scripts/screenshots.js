@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { DEMO_STAFF } from '../demo/demoStaff.js';
 import { seedDemoChain } from '../demo/seedDemoChain.js';
 import { loadDemoChain } from '../demo/loadDemoChain.js';
-import { startBrowserApp } from './support/browser.js';
+import { buildBrowserApp, startBrowserApp } from './support/browser.js';
 import { ROOT_DIRECTORY, runScript } from './support/processes.js';
 import { runWithEmulators } from './support/testEmulators.js';
 
@@ -78,7 +78,8 @@ await runScript(async () => {
   await runWithEmulators(async (ports) => {
     await seedDemoChain({ shouldReplace: values.reseed });
     const demo = await loadDemoChain();
-    const app = await startBrowserApp({ ports, shouldBuild: !values['no-build'] });
+    if (!values['no-build']) await buildBrowserApp();
+    const app = await startBrowserApp({ ports });
     for (const scene of await loadScenes(positionals)) {
       try {
         await captureScene(app, demo, scene, values);

@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { buildBrowserApp } from './support/browser.js';
 import { ROOT_DIRECTORY, runNode, runScript, SetupError } from './support/processes.js';
 import { runWithEmulators } from './support/testEmulators.js';
 
@@ -18,6 +19,7 @@ function listTestPaths(filterTexts) {
 async function runTests(testPaths, platforms) {
   const nodePaths = testPaths.filter((testPath) => !JEST_PATH.test(testPath));
   const jestPaths = testPaths.filter((testPath) => JEST_PATH.test(testPath));
+  if (nodePaths.some((testPath) => testPath.startsWith('tests/browser/'))) await buildBrowserApp();
   const results = [];
   if (nodePaths.length > 0)
     results.push(await runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...nodePaths]));

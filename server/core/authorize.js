@@ -1,5 +1,6 @@
 import { DomainError } from '../../domain/errors.js';
 import { ACCESS, hasAccess, hasStore } from '../../domain/permissions.js';
+import { findStaffChainId } from './claims.js';
 
 function isStaffAccess(access) {
   return access !== ACCESS.member && access !== ACCESS.account;
@@ -17,11 +18,15 @@ export function assertStore(user, storeId) {
   if (!hasStore(user, storeId)) throw createPermissionError(`user ${user.id} is not assigned to store ${storeId}`);
 }
 
-/** Staff act on the chain in their token; members and new accounts name it in the input. */
-export function getChainId({ access }, auth, input) {
+/**
+ * Staff act on the chain in their token; members and new accounts name it in the input. A deactivated user's token has
+ * no claims, and the look-up still lets their retry find its stored result.
+ */
+export async function getChainId({ firestore }, { access }, auth, input) {
   if (!isStaffAccess(access)) return input.chainId;
-  if (!auth.token.chainId) throw createPermissionError(`account ${auth.uid} has no chainId claim`);
-  return auth.token.chainId;
+  const chainId = auth.token.chainId ?? (await findStaffChainId(firestore, auth.uid));
+  if (!chainId) throw createPermissionError(`account ${auth.uid} is not staff of any chain`);
+  return chainId;
 }
 
 /** Paths of the documents that `authorizeRequest` takes, in its order. */

@@ -12,8 +12,12 @@ export function getStaffAccountPath(userId) {
   return `/staffAccounts/${userId}`;
 }
 
+export async function findStaffChainId(firestore, userId) {
+  return (await firestore.doc(getStaffAccountPath(userId)).get()).get('chainId') ?? null;
+}
+
 export async function refreshClaims(services, userId) {
-  const chainId = (await services.firestore.doc(getStaffAccountPath(userId)).get()).get('chainId') ?? null;
+  const chainId = await findStaffChainId(services.firestore, userId);
   if (chainId) await syncClaims(services, chainId, userId);
   return { chainId };
 }

@@ -76,7 +76,7 @@ export async function dispatchCommand({ services, commands }, { auth, data }) {
   const commandName = data?.commandName;
   const { definition, input } = parseRequest(commands, commandName, data?.input, auth);
   const { requestId } = parseInput(envelopeSchema, { requestId: data.requestId });
-  const chainId = getChainId(definition, auth, input);
+  const chainId = await getChainId(services, definition, auth, input);
   const now = await services.clock.getTime(chainId);
   const baseContext = { services, auth, chainId, requestId, now };
 

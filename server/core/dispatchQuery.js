@@ -5,7 +5,7 @@ import { parseRequest } from './parseRequest.js';
 /** Runs a read-only query. A definition is `{ access, schema, handler }`, optionally with `maxBytes`. */
 export async function dispatchQuery({ services, queries }, { auth, data }) {
   const { definition, input } = parseRequest(queries, data?.queryName, data?.input, auth);
-  const chainId = getChainId(definition, auth, input);
+  const chainId = await getChainId(services, definition, auth, input);
   const documents = createChainReader(services.firestore, chainId);
   const [now, authorizationDocuments] = await Promise.all([
     services.clock.getTime(chainId),

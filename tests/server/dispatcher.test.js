@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createActor } from '../../dev/server/createActor.js';
 import { queryStoreTables } from '../../domain/queries/core.js';
 import { runChainTransaction } from '../../server/core/chainDocuments.js';
 import { createTestChain } from '../support/createTestChain.js';
@@ -94,4 +95,12 @@ test('the audit log records who ran a command, where and when', async () => {
     [commandName, userName, entry.storeId, entry.at],
     ['createTables', 'Wang Jing', storeId, clock.getTime()],
   );
+});
+
+test('a retry returns the first result after deactivation removed the claims', async () => {
+  const { manager, input, updateManager, services } = await arrangeChain();
+  const firstResult = await manager.execute('createTables', input, REQUEST);
+  await updateManager({ active: false });
+  const actorWithoutClaims = createActor(services, { uid: manager.id, token: {} });
+  assert.deepEqual(await actorWithoutClaims.execute('createTables', input, REQUEST), firstResult);
 });

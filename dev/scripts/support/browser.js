@@ -39,10 +39,12 @@ async function chooseFirstStore(page) {
   }
 }
 
-/** Builds the dev entry for the web, serves it on loopback and starts Chromium. */
-export async function startBrowserApp({ ports, shouldBuild = true }) {
-  if (shouldBuild)
-    await exportApp({ projectDirectory: 'dev', outputName: 'web', cliArguments: ['--platform', 'web', '--no-minify'] });
+export function buildBrowserApp() {
+  return exportApp({ projectDirectory: 'dev', outputName: 'web', cliArguments: ['--platform', 'web', '--no-minify'] });
+}
+
+/** Serves the build of `buildBrowserApp` on loopback and starts Chromium. */
+export async function startBrowserApp({ ports }) {
   const server = createServer(sirv(path.join(ROOT_DIRECTORY, 'dev/dist/web'), { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',
