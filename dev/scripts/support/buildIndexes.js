@@ -19,13 +19,15 @@ const UNINDEXED_FIELDS = {
   archivedLedgerEntries: ['recordsJson'],
   dailyCloses: ['exceptionsByStaff', 'carriedBills', 'cashShifts'],
   payrollLines: ['shifts'],
+  importParts: ['content'],
+  importBatches: ['content'],
   insights: ['evidence'],
   commandResults: ['resultJson'],
   auditLog: ['input', 'details'],
   sessions: ['lines', 'appliedRequestIds', 'receipt'],
   ledgerEntries: ['lines', 'payments'],
 };
-const EXPIRING_COLLECTIONS = ['commandResults', 'signInCodes', 'rateLimits', 'invitationLookups'];
+const EXPIRING_COLLECTIONS = ['commandResults', 'signInCodes', 'rateLimits', 'invitationLookups', 'importParts'];
 
 // Gives every parameter a value, so that each optional filter is present.
 const ALL_PARAMETERS = new Proxy({}, { get: () => 'value' });
