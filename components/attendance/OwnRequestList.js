@@ -35,7 +35,7 @@ export function OwnRequestList() {
           <ListRow
             {...rowProps}
             subtitle={[when, request.comment].filter(Boolean).join('\n')}
-            trailing={<RequestStatusBadge status={request.status} />}
+            trailing={<RequestStatusBadge request={request} />}
             hasChevron={false}
             onPress={() => router.push(`/approvals/${request.id}`)}
           />

@@ -1,4 +1,4 @@
-import { getMethodTotal } from '../../domain/closing/dayReport.js';
+import { getMethodTotal, listReversedBills } from '../../domain/closing/dayReport.js';
 import { closeDaySchema } from '../../domain/closing/schemas.js';
 import { subtractAmount } from '../../domain/money.js';
 import { amountSchema } from '../../domain/schemas.js';
@@ -28,6 +28,8 @@ export function CloseDaySheet({ day, onClose }) {
   const { date, report } = day;
   const dayName = formatDate(date, 'medium');
   const recordedAmount = getMethodTotal(report, 'mobile');
+  const reversedBills = listReversedBills(report);
+  const carriedCount = report.carriedBills.length - reversedBills.length;
   const form = useSheetForm({
     commandName: 'closeDay',
     schema: closeDaySchema,
@@ -47,9 +49,10 @@ export function CloseDaySheet({ day, onClose }) {
       {date === today && (
         <Banner tone="warning" message={t('closing.earlyClose', { day: formatDate(addDays(date, 1), 'medium') })} />
       )}
-      {report.carriedBills.length > 0 && (
-        <Banner message={t('closing.carriedCount', { count: report.carriedBills.length })} />
-      )}
+      {reversedBills.map(({ sessionId, amount }) => (
+        <Banner key={sessionId} tone="warning" message={t('closing.reversedBill', { amount: formatMoney(amount) })} />
+      ))}
+      {carriedCount > 0 && <Banner message={t('closing.carriedCount', { count: carriedCount })} />}
       <AmountField
         name="providerMobileTotal"
         label={t('closing.providerTotalLabel')}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { listReversedBills } from '../../domain/closing/dayReport.js';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../lib/design/tokens';
 import { Badge } from '../ui/Badge';
@@ -17,6 +18,7 @@ const STATUS_BADGES = {
 export function DayStatus({ day }) {
   const { t, formatDate, formatDateTime, formatMoney } = useFormat();
   const { date, status, report, reopenings, uncountedShift } = day;
+  const reversedBills = status === 'open' ? listReversedBills(report) : [];
   const details = [t('closing.revenueFromBills', { count: report.totals.transactionCount })];
   if (status === 'closed') {
     details.push(t('closing.closedBy', { name: report.closedByName, time: formatDateTime(report.closedAt) }));
@@ -45,6 +47,14 @@ export function DayStatus({ day }) {
           onPress={() => router.push('/cash-shift')}
         />
       )}
+      {reversedBills.map(({ sessionId, amount }) => (
+        <Banner
+          key={sessionId}
+          tone="warning"
+          message={t('closing.reversedBill', { amount: formatMoney(amount) })}
+          onPress={() => router.push(`/order/${sessionId}`)}
+        />
+      ))}
       {report.summaryDifferences?.length > 0 && <Banner message={t('closing.summaryRepaired')} />}
       {reopenings.map(({ id, byUserName, at, reason }) => (
         <Banner

@@ -1,4 +1,4 @@
-import { fromCents, sumAmounts } from '../money.js';
+import { fromCents, subtractAmount, sumAmounts } from '../money.js';
 import { PAYMENT_METHODS } from '../sessions/payments.js';
 import { calculateSessionTotals } from '../sessions/sessionTotals.js';
 import { listShiftEntries, sumEntryCash } from './cashShift.js';
@@ -46,6 +46,11 @@ export function getMethodTotal({ methods }, method) {
   return sumAmounts([revenue, topup]);
 }
 
+/** Cash from sales and top-ups, less cash exchanges. */
+export function getNetCash(figures) {
+  return subtractAmount(getMethodTotal(figures, 'cash'), figures.totals.exchange);
+}
+
 /** `shifts` holds every shift that overlaps the `entries` of `date`; those that began on `date` are reported. */
 export function buildCashFigures({ date, entries, shifts }) {
   const shiftEntries = new Set(shifts.flatMap((shift) => listShiftEntries(shift, entries)));
@@ -91,16 +96,21 @@ export function groupExceptionsByStaff(exceptions) {
     .sort((left, right) => right.count - left.count);
 }
 
-/** The unsettled bills that began before `dayEndAt`, priced at `now`. */
-export function listCarriedBills({ sessions, dayEndAt, now }) {
+/** The unsettled bills that began before `dayEndAt`, priced at `now`. A reversed bill keeps its business date. */
+export function listCarriedBills({ sessions, date, dayEndAt, now }) {
   return sessions
-    .filter((session) => session.startedAt < dayEndAt)
+    .filter((session) => session.startedAt < dayEndAt || session.businessDate === date)
     .sort((left, right) => left.startedAt - right.startedAt)
     .map((session) => ({
       sessionId: session.id,
-      status: session.status,
+      status: session.businessDate === date ? 'reversed' : session.status,
       tableLabel: session.tableLabel,
       startedAt: session.startedAt,
       amount: calculateSessionTotals(session, now).amountDue,
     }));
+}
+
+/** These can be settled again or voided only while their date is open. */
+export function listReversedBills({ carriedBills }) {
+  return carriedBills.filter((bill) => bill.status === 'reversed');
 }

@@ -1,5 +1,5 @@
-import { getMethodTotal } from '../../domain/closing/dayReport.js';
-import { negateAmount, subtractAmount, sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
+import { getMethodTotal, getNetCash } from '../../domain/closing/dayReport.js';
+import { subtractAmount, ZERO_AMOUNT } from '../../domain/money.js';
 import { describeVariance, formatShiftHours } from './formatClosing';
 
 function buildVarianceRow(format, label, variance) {
@@ -36,10 +36,9 @@ function listOtherRows({ t, formatMoney }, { totals }) {
 
 function listCashRows(format, report) {
   const { t, formatMoney } = format;
-  const { totals, cashShifts, cashVariance, cashOutsideShifts } = report;
-  const takenAmount = sumAmounts([getMethodTotal(report, 'cash'), negateAmount(totals.exchange)]);
+  const { cashShifts, cashVariance, cashOutsideShifts } = report;
   return [
-    { label: t('closing.cashTaken'), value: formatMoney(takenAmount) },
+    { label: t('closing.cashTaken'), value: formatMoney(getNetCash(report)) },
     { label: t('closing.cashOutsideShifts'), value: formatMoney(cashOutsideShifts) },
     ...cashShifts.map((shift) =>
       buildVarianceRow(format, `${shift.openedByName} ${formatShiftHours(format, shift)}`, shift.variance),

@@ -57,7 +57,7 @@ export async function computeDay({ documents, store, now }, date) {
     ...buildDayFigures(summary, categoryNamesById),
     ...buildCashFigures({ date, entries, shifts }),
     exceptionsByStaff: groupExceptionsByStaff(exceptions),
-    carriedBills: listCarriedBills({ sessions, dayEndAt: getStoreDateStart(store, addDays(date, 1)), now }),
+    carriedBills: listCarriedBills({ sessions, date, dayEndAt: getStoreDateStart(store, addDays(date, 1)), now }),
   };
   return { summary, report };
 }
