@@ -8,8 +8,8 @@ import { counterSizes } from '../../lib/design/counter';
 import { sizes, spacing } from '../../lib/design/tokens';
 import { TileList } from '../tables/TileList';
 import { Banner } from '../ui/Banner';
-import { ChipRow } from '../ui/ChipRow';
 import { CoachTile } from './CoachTile';
+import { GoodsGroupChips } from './GoodsGroupChips';
 import { GoodsSearchField } from './GoodsSearchField';
 import { GoodsTile } from './GoodsTile';
 import { NoGoods } from './NoGoods';
@@ -69,7 +69,9 @@ export function OrderBody({ session, totals, isPane, searchInputRef, onAddGoods 
         onChangeText={setSearchText}
         onAddGoods={onAddGoods}
       />
-      {!isSearching && groups.length > 1 && <ChipRow options={groups} value={group.value} onChange={setChosenGroup} />}
+      {!isSearching && groups.length > 1 && (
+        <GoodsGroupChips options={groups} value={group.value} onChange={setChosenGroup} />
+      )}
     </>
   );
 

@@ -73,7 +73,7 @@ export function OrderLines({ session, totals, goods, onAddGoods }) {
       <LineRow key={line.id} title={title} subtitle={formatTimeCharge(line)} amount={line.amount}>
         {line.endedAt === null && (
           <Chip
-            icon="square"
+            icon="stop-circle"
             label={t('order.stopCoach')}
             aria-label={t('order.stopCoachNamed', { name: line.name })}
             onPress={() => commands.stopCoach(session, line)}

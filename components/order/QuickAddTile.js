@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 
 const STYLES = {
   tile: { flexGrow: 1, minHeight: counterSizes.goodsTileHeight, padding: spacing.xs, justifyContent: 'space-between' },
-  priceRow: { minHeight: spacing.xl },
+  priceRow: { minHeight: spacing.xl, alignContent: 'center' },
   inset: { paddingLeft: spacing.xxs / 2 },
 };
 

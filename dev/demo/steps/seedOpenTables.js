@@ -55,7 +55,6 @@ async function seedBill(demo, { storeKey, tableIds, ids }, bill) {
     await executeAgo(bill.openedAgo - 4 * (index + 1), 'addGoodsLine', { lineId: goodsId, goodsId, qty });
   }
   if (bill.coach) {
-    await staff.owner.execute('saveCoach', { userId: staff[bill.coach].id, rate: '120', active: true });
     await executeAgo(bill.openedAgo / 2, 'startCoach', {
       lineId: services.generateId(),
       coachId: staff[bill.coach].id,
