@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { isUnsettled } from '../../domain/sessions/session.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
+import { MINUTE_MS } from '../../domain/time.js';
 import { useReceiptOutput } from '../../hooks/checkout/useReceiptOutput';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { getBillTitle } from '../../lib/checkout/billLabels';
 import { listDetailRows } from '../../lib/checkout/describeBill';
-import { MINUTE_MS } from '../../domain/time.js';
 import { sizes } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
 import { BillCard, ValueRows } from '../checkout/BillCard';

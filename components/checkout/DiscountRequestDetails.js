@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { toCents } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useStaff } from '../../providers/StaffContext';
 import { getBillRoute, getBillTitle } from '../../lib/checkout/billLabels';
+import { useStaff } from '../../providers/StaffContext';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';

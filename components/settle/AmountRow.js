@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,11 +17,20 @@ export function AmountRow({ method, hint, errorMessage, entry, isSelected, onTak
   const { t } = useFormat();
   const styles = useStyles(createStyles);
   const colors = useColors();
-  const isNarrow = useLayout().width < checkoutSizes.narrowScreenWidth;
+  const { width, isDesktop } = useLayout();
+  const inputRef = useRef(null);
+  const isNarrow = width < checkoutSizes.narrowScreenWidth;
   const name = t(`paymentMethods.${method}`);
+
+  function handlePress() {
+    onTakeRemainder();
+    // With the field focused, Enter settles.
+    if (isDesktop) inputRef.current.focus();
+  }
+
   return (
     <View style={styles.row}>
-      <Touchable label={`${name}, ${errorMessage ?? hint}`} style={styles.name} onPress={onTakeRemainder}>
+      <Touchable label={`${name}, ${errorMessage ?? hint}`} style={styles.name} onPress={handlePress}>
         <IconTile {...PAYMENT_METHOD_STYLES[method]} />
         <Column gap="none" fill>
           <Text variant="strong">{name}</Text>
@@ -30,6 +40,8 @@ export function AmountRow({ method, hint, errorMessage, entry, isSelected, onTak
         </Column>
       </Touchable>
       <TextInput
+        ref={inputRef}
+        autoFocus={isDesktop && isSelected}
         aria-label={t('checkout.settle.amountFor', { method: name })}
         value={entry}
         placeholder="0.00"

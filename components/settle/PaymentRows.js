@@ -1,7 +1,6 @@
 import { ENTRY_METHODS } from '../../domain/checkout/paymentPlan.js';
 import { ZERO_AMOUNT } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLayout } from '../../hooks/useLayout';
 import { PAYMENT_METHOD_STYLES } from '../../lib/design/checkout';
 import { useStaff } from '../../providers/StaffContext';
 import { IconButton } from '../ui/IconButton';
@@ -12,7 +11,6 @@ import { AmountRow } from './AmountRow';
 export function PaymentRows({ session, form, paymentDraft, onEnter, onRemoveVoucher, onOpenSheet }) {
   const { t, formatMoney, formatMessage } = useFormat();
   const { can } = useStaff();
-  const { isDesktop } = useLayout();
   const { plan, bill, cardBalance } = form;
   const { draft } = paymentDraft;
 
@@ -45,7 +43,6 @@ export function PaymentRows({ session, form, paymentDraft, onEnter, onRemoveVouc
           hint={t('checkout.settle.takeRest')}
           entry={draft.entries[method]}
           isSelected={paymentDraft.selectedMethod === method}
-          autoFocus={isDesktop && method === 'cash'}
           onTakeRemainder={() => paymentDraft.fillRemainder(method, bill)}
           onFocus={() => paymentDraft.selectMethod(method)}
           onChangeText={(text) => paymentDraft.setEntry(method, text)}

@@ -10,6 +10,7 @@ import { getBillTitle } from '../../lib/checkout/billLabels';
 import { sizes } from '../../lib/design/tokens';
 import { BillCard } from '../checkout/BillCard';
 import { PinSheet } from '../members/PinSheet';
+import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Screen } from '../ui/Screen';
@@ -77,16 +78,17 @@ export function SettleForm({ session, isSynced, settlement, paymentDraft }) {
         />
         <Keypad onPressKey={paymentDraft.pressKey} />
         {plan.payments.some(({ method }) => method === 'mobile') && (
-          <Input
-            label={t('checkout.settle.reference')}
-            placeholder={t('checkout.settle.reference')}
-            value={paymentDraft.draft.reference}
-            maxLength={MAX_REFERENCE_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            onChangeText={paymentDraft.setReference}
-            onSubmitEditing={handleEnter}
-          />
+          <Field label={t('checkout.settle.reference')}>
+            <Input
+              label={t('checkout.settle.reference')}
+              value={paymentDraft.draft.reference}
+              maxLength={MAX_REFERENCE_LENGTH}
+              autoCapitalize="none"
+              autoCorrect={false}
+              onChangeText={paymentDraft.setReference}
+              onSubmitEditing={handleEnter}
+            />
+          </Field>
         )}
         <SettleSheets
           sheetName={sheetName}

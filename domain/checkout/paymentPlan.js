@@ -74,6 +74,12 @@ export function setDraftEntry(draft, method, entry) {
   return { ...draft, entries: { ...draft.entries, [method]: entry } };
 }
 
+/** Writes a typed entry out with two decimals. */
+export function completeEntry(draft, method) {
+  const entry = draft.entries[method];
+  return setDraftEntry(draft, method, entry && getEntryAmount(entry));
+}
+
 /** Gives `method` whatever the other payments leave; the card takes no more than its balance. */
 export function takeRemainder(draft, method, bill) {
   const { remainingAmount } = planPayments(setDraftEntry(draft, method, ''), bill);

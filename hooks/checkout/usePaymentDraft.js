@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { EMPTY_DRAFT, normalizeEntry, setDraftEntry, takeRemainder } from '../../domain/checkout/paymentPlan.js';
+import {
+  completeEntry,
+  EMPTY_DRAFT,
+  normalizeEntry,
+  setDraftEntry,
+  takeRemainder,
+} from '../../domain/checkout/paymentPlan.js';
 
 export const BACKSPACE_KEY = 'backspace';
 
@@ -10,6 +16,7 @@ export function usePaymentDraft() {
   const [selection, setSelection] = useState({ method: 'cash', isReplacing: false });
 
   function selectMethod(method) {
+    setDraft((current) => completeEntry(current, selection.method));
     setSelection({ method, isReplacing: true });
   }
 

@@ -1,7 +1,7 @@
 import { DomainError } from '../../domain/errors.js';
 import { isPositiveAmount, subtractAmount } from '../../domain/money.js';
-import { sumPayments } from '../../domain/sessions/payments.js';
 import { queryPackages } from '../../domain/queries/vouchers.js';
+import { sumPayments } from '../../domain/sessions/payments.js';
 import { useSessionCommands } from '../sessions/useSessionCommands';
 import { useCollection } from '../useSubscription';
 

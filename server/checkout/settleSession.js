@@ -55,7 +55,7 @@ async function settleMember(context, { session, amountDue, payments, pin, busine
   return applyMemberSettlement(context, { member, session, amountDue, payments, pin, businessDate });
 }
 
-/** Like Promise.all, but reports the first failure in array order, and only once every read has finished. */
+/** Like Promise.all, but reports the first failure in array order, so that a refusal does not depend on timing. */
 async function awaitInOrder(promises) {
   await Promise.allSettled(promises);
   return Promise.all(promises);
@@ -63,7 +63,7 @@ async function awaitInOrder(promises) {
 
 async function handleSettleSession(context, input) {
   const { now, user } = context;
-  const [previous, postingDate, receiptNumber] = await awaitInOrder([
+  const [previous, postingDate, receiptNumber] = await Promise.all([
     loadEditableSession(context, input.sessionId),
     getPostingDate(context),
     reserveReceiptNumber(context, input.sessionId),

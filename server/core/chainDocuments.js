@@ -1,6 +1,7 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { DomainError } from '../../domain/errors.js';
 import { listActiveFilters } from '../../domain/queries/querySpec.js';
+import { createTransactionSource } from './createTransactionSource.js';
 
 const PAGE_SIZE = 30;
 const SCAN_PAGE_SIZE = 500;
@@ -98,7 +99,7 @@ export function runChainTransaction(firestore, chainId, callback) {
       writes.push(() => transaction[method](getChainReference(firestore, chainId, path), ...writeArguments));
     }
     const result = await callback({
-      ...createChainReader(firestore, chainId, transaction),
+      ...createChainReader(firestore, chainId, createTransactionSource(transaction)),
       create: (path, fields) => deferWrite('create', path, fields),
       set: (path, fields) => deferWrite('set', path, fields),
       update: (path, fields) => deferWrite('update', path, fields),
