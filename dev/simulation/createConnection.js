@@ -6,7 +6,7 @@ const REQUEST_FAULTS = [
   { name: null, weight: 86 },
   { name: 'lostRequest', weight: 2 },
   { name: 'lostReply', weight: 6 },
-  { name: 'concurrentRepeat', weight: 0.5 },
+  { name: 'concurrentRepeat', weight: 0.15 },
   { name: 'repeat', weight: 3 },
   { name: 'killedBeforeRequest', weight: 0.5 },
   { name: 'killedBeforeReply', weight: 2 },
