@@ -6,6 +6,7 @@ import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { useFormat } from '../../hooks/useFormat';
 import { getPeriodLabels } from '../../lib/reports/periodLabels';
 import { getReportRoute } from '../../lib/reports/reportRoutes';
+import { UnclosedDayBanner } from '../closing/UnclosedDayBanner';
 import { PeriodChips } from '../reports/PeriodChips';
 import { TrendCard } from '../reports/TrendCard';
 import { SetupChecklist } from '../setup/SetupChecklist';
@@ -53,6 +54,7 @@ export function DashboardScreen() {
   return (
     <Screen isTab header={<TabHeader title={t('tabs.dashboard')} allowsAllStores />} onRefresh={resource.retry}>
       <SetupChecklist />
+      <UnclosedDayBanner />
       <PeriodChips presets={LIVE_PRESETS} period={period} onChange={setPeriod} />
       <ResourceView resource={resource} showsAge={false}>
         {renderDashboard}

@@ -10,15 +10,15 @@ const GIFT_REASONS = ['Regular guest', 'Birthday', 'Waited for a table'];
 
 function addDrawnGoods(session, { goods, random }) {
   const casualGoods = goods.filter(({ price }) => Number(price) <= MAX_CASUAL_PRICE);
-  const drawnGoods = Array.from({ length: random.drawInteger(0, 3) }, () => {
-    const name = random.drawBoolean(0.6) && random.drawItem(BEST_SELLER_NAMES);
-    return goods.find((item) => item.name === name) ?? random.drawItem(casualGoods);
+  const drawnGoods = Array.from({ length: random.integer(0, 3) }, () => {
+    const name = random.chance(0.6) && random.pick(BEST_SELLER_NAMES);
+    return goods.find((item) => item.name === name) ?? random.pick(casualGoods);
   });
   return [...new Set(drawnGoods)].reduce(
     (current, item, index) =>
       addGoodsLine(current, {
         lineId: `goods-${index}`,
-        qty: random.drawInteger(1, 3),
+        qty: random.integer(1, 3),
         goods: item,
         occurredAt: session.startedAt,
       }),
@@ -29,7 +29,7 @@ function addDrawnGoods(session, { goods, random }) {
 function giftFirstLine(session, givenBy, random) {
   const [firstLine, ...otherLines] = session.lines;
   if (!firstLine) return session;
-  return { ...session, lines: [{ ...firstLine, giftReason: random.drawItem(GIFT_REASONS), givenBy }, ...otherLines] };
+  return { ...session, lines: [{ ...firstLine, giftReason: random.pick(GIFT_REASONS), givenBy }, ...otherLines] };
 }
 
 export function addDiscount(session, givenBy, reason) {
@@ -41,8 +41,8 @@ export function buildVisitSession(history, { store, table, startedAt, endedAt, c
   const { services, tiers, random } = history;
   const openedBy = { id: cashier.id, name: cashier.name };
   let session = addDrawnGoods(buildSession({ id: services.generateId(), store, table, startedAt, openedBy }), history);
-  if (random.drawBoolean(0.1)) session = giftFirstLine(session, openedBy, random);
-  if (random.drawBoolean(cashier.discountProbability)) session = addDiscount(session, openedBy, 'Rounded down');
+  if (random.chance(0.1)) session = giftFirstLine(session, openedBy, random);
+  if (random.chance(cashier.discountProbability)) session = addDiscount(session, openedBy, 'Rounded down');
   if (member) session = { ...session, memberId: member.id, member: buildSessionMember(member, tiers) };
   if (coach) session = startCoach(session, { lineId: 'coach-0', coach, occurredAt: startedAt });
   return endSession(session, endedAt);

@@ -17,15 +17,15 @@ export function listVisits({ store, tables, date, demand, random }) {
     Array.from(
       { length: SLOTS_PER_HOUR },
       (_, slot) => dayStart + (hourIndex + slot / SLOTS_PER_HOUR) * HOUR_MS,
-    ).filter(() => random.drawBoolean((partyCount * demand) / SLOTS_PER_HOUR)),
+    ).filter(() => random.chance((partyCount * demand) / SLOTS_PER_HOUR)),
   );
   const slots = tables.map((table) => ({ table, freeAt: dayStart }));
   return arrivalTimes.flatMap((arrivedAt) => {
     const freeSlots = slots.filter(({ freeAt }) => freeAt <= arrivedAt);
-    const slot = random.drawItem(freeSlots) ?? slots.toSorted((left, right) => left.freeAt - right.freeAt)[0];
+    const slot = random.pick(freeSlots) ?? slots.toSorted((left, right) => left.freeAt - right.freeAt)[0];
     if (slot.freeAt - arrivedAt > MAX_WAIT_MS) return [];
-    const startedAt = Math.round(Math.max(arrivedAt, slot.freeAt)) + random.drawInteger(1, 4) * MINUTE_MS;
-    slot.freeAt = startedAt + random.drawInteger(55, 165) * MINUTE_MS;
+    const startedAt = Math.round(Math.max(arrivedAt, slot.freeAt)) + random.integer(1, 4) * MINUTE_MS;
+    slot.freeAt = startedAt + random.integer(55, 165) * MINUTE_MS;
     return [{ table: slot.table, startedAt, endedAt: slot.freeAt }];
   });
 }

@@ -1,6 +1,6 @@
 import { loadTiers } from '../../../server/members/loadTiers.js';
 import { createBatchWriter } from './createBatchWriter.js';
-import { createRandom } from './createRandom.js';
+import { createRandom } from '../../simulation/createRandom.js';
 
 const RANDOM_SEED = 2027;
 const INACTIVE_MEMBER_COUNT = 12;

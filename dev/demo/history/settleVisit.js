@@ -13,9 +13,9 @@ const MIN_CARD_BALANCE = '300.00';
 const SETTLEMENT_RECORD_AGE_MS = 4 * DAY_MS;
 
 function redeemVoucher({ deals, random, unpaidVouchers }, { documents, store, now }, { sessionId, amountDue }) {
-  const deal = random.drawItem(deals.filter(({ faceValue }) => compareAmounts(faceValue, amountDue) <= 0));
+  const deal = random.pick(deals.filter(({ faceValue }) => compareAmounts(faceValue, amountDue) <= 0));
   if (!deal) return [];
-  const code = `${random.drawInteger(100_000, 999_999)}${random.drawInteger(100_000, 999_999)}`;
+  const code = `${random.integer(100_000, 999_999)}${random.integer(100_000, 999_999)}`;
   const voucher = {
     ...buildVoucher({ ...deal, deal, code, store, at: now - DAY_MS }),
     ...buildStatusFields({ status: 'redeemed', store, at: now }),
@@ -37,16 +37,12 @@ function canPayByCard({ lastCardChangeTimes }, { member, amountDue, now }) {
 function drawPayments(history, context, { sessionId, amountDue, member }) {
   const { random } = history;
   const isRecent = history.now - context.now < 30 * DAY_MS;
-  if (
-    member &&
-    random.drawBoolean(isRecent ? 0.35 : 0.04) &&
-    canPayByCard(history, { member, amountDue, ...context })
-  ) {
+  if (member && random.chance(isRecent ? 0.35 : 0.04) && canPayByCard(history, { member, amountDue, ...context })) {
     return [{ method: 'member_card', amount: amountDue }];
   }
-  const vouchers = !member && random.drawBoolean(0.14) ? redeemVoucher(history, context, { sessionId, amountDue }) : [];
+  const vouchers = !member && random.chance(0.14) ? redeemVoucher(history, context, { sessionId, amountDue }) : [];
   const amount = subtractAmount(amountDue, vouchers[0]?.amount ?? 0);
-  const method = random.drawBoolean(0.22) ? 'cash' : 'mobile';
+  const method = random.chance(0.22) ? 'cash' : 'mobile';
   return isPositiveAmount(amount) ? [...vouchers, { method, amount }] : vouchers;
 }
 
@@ -57,7 +53,7 @@ export function settleVisit(history, visit) {
   const context = { documents, services, store, user: cashier, now: endedAt + MINUTE_MS };
   let session = buildVisitSession(history, visit);
 
-  if (!session.discount && random.drawBoolean(0.005)) {
+  if (!session.discount && random.chance(0.005)) {
     const reason = 'Forgot the discount';
     const payments = [{ method: 'cash', amount: calculateSessionTotals(session, endedAt).amountDue }];
     postReversedSettlement({ ...context, now: endedAt }, session, { businessDate, payments, supervisor, reason });

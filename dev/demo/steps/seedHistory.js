@@ -30,16 +30,16 @@ function getGrowthFactor(ageInDays) {
 
 function drawMember({ activeMembers, inactiveMembers, random, documents, now }, { store, startedAt }) {
   const isBeforeAbsence = now - startedAt > INACTIVE_MEMBER_ABSENCE_MS;
-  const isInactiveMember = isBeforeAbsence && store.id === inactiveMembers[0]?.storeId && random.drawBoolean(0.35);
-  if (!isInactiveMember && !random.drawBoolean(0.18)) return null;
+  const isInactiveMember = isBeforeAbsence && store.id === inactiveMembers[0]?.storeId && random.chance(0.35);
+  if (!isInactiveMember && !random.chance(0.18)) return null;
   const candidates = isInactiveMember ? inactiveMembers : activeMembers;
-  const member = random.drawItem(candidates.filter(({ createdAt }) => createdAt < startedAt));
+  const member = random.pick(candidates.filter(({ createdAt }) => createdAt < startedAt));
   return member ? { ...member, ...documents.updatedFields.get(`members/${member.id}`) } : null;
 }
 
 function drawCoach({ random, coachFreeTimes }, { coaches, startedAt, endedAt }) {
   const freeCoaches = coaches.filter(({ id }) => (coachFreeTimes.get(id) ?? 0) <= startedAt);
-  const coach = random.drawBoolean(0.13) && random.drawItem(freeCoaches);
+  const coach = random.chance(0.13) && random.pick(freeCoaches);
   if (!coach) return null;
   coachFreeTimes.set(coach.id, endedAt);
   return coach;
@@ -80,7 +80,7 @@ export async function seedHistory(demo) {
       settleVisit(history, {
         ...visit,
         businessDate: date,
-        cashier: history.random.drawItem(visit.cashiers),
+        cashier: history.random.pick(visit.cashiers),
         member: drawMember(history, visit),
         coach: drawCoach(history, visit),
       });
