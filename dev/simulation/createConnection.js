@@ -16,7 +16,7 @@ const REQUEST_FAULTS = [
  * One device's link to the server: its token, and a `callFunction` that injects faults while `hasFaults`. A lost
  * request or reply takes the link down. `onKill` runs when the app dies during a request.
  */
-export function createConnection({ world: { services, clock }, server, journal, random, userId, onKill }) {
+export function createConnection({ environment: { services, clock }, server, journal, random, userId, onKill }) {
   let token = null;
   let tokenExpiresAt = 0;
   const connection = { isUp: true, hasFaults: true, refreshToken, callFunction };

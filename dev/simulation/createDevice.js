@@ -14,16 +14,16 @@ const CHANCE = { offlineSpell: 0.03, restart: 0.03, clockChange: 0.015, staleSna
 const DISMISSED_STATUSES = ['rejected', 'confirmed', 'failed'];
 
 /** One staff member's phone. It acts only during `runTurn`, and is unreachable between turns. */
-export function createDevice({ world, server, journal, random, user, store, onSnapshot }) {
+export function createDevice({ environment, server, journal, random, user, store, onSnapshot }) {
   let storage = createMemoryStorage();
   let app = null;
   let snapshot = null;
   let offlineTurnCount = 0;
   let clockErrorMs = random.pick(CLOCK_ERRORS_MS);
   let connectionState = connectionSlice.getInitialState();
-  const clock = { getTime: () => world.clock.getTime() + clockErrorMs };
+  const clock = { getTime: () => environment.clock.getTime() + clockErrorMs };
   const getNow = () => clock.getTime() + connectionState.clockOffsetMs;
-  const connection = createConnection({ world, server, journal, random, userId: user.id, onKill: killApp });
+  const connection = createConnection({ environment, server, journal, random, userId: user.id, onKill: killApp });
   const sender = createCommandSender({ journal, generateId: random.generateId });
 
   /** Whatever the killed app still writes goes to storage that is thrown away. */
@@ -56,9 +56,9 @@ export function createDevice({ world, server, journal, random, user, store, onSn
   async function refreshSnapshot({ commandLog }) {
     if (snapshot && (!connection.isUp || random.chance(CHANCE.staleSnapshot))) return;
     const [sessions, tables, goods] = await Promise.all([
-      world.documents.list(queryUnsettledSessions({ storeId: store.id })),
-      world.documents.getAll(store.tableIds.map((id) => `tables/${id}`)),
-      world.documents.getAll(world.goodsIds.map((id) => `goods/${id}`)),
+      environment.documents.list(queryUnsettledSessions({ storeId: store.id })),
+      environment.documents.getAll(store.tableIds.map((id) => `tables/${id}`)),
+      environment.documents.getAll(environment.goodsIds.map((id) => `goods/${id}`)),
     ]);
     snapshot = { sessions, tables, goods };
     onSnapshot(sessions);
@@ -78,7 +78,7 @@ export function createDevice({ world, server, journal, random, user, store, onSn
     return {
       ...snapshot,
       ...sendFunctions,
-      world,
+      environment,
       journal,
       random,
       store,
@@ -88,12 +88,12 @@ export function createDevice({ world, server, journal, random, user, store, onSn
     };
   }
 
-  async function runAction(currentApp) {
+  async function runRandomAction(currentApp) {
     const availableActions = listActions(user.roleId).filter(({ isQueued }) => isQueued || connection.isUp);
     const action = random.pickWeighted(availableActions);
     if (!action) return;
     try {
-      await action.run(buildView(currentApp));
+      await action.runAction(buildView(currentApp));
     } catch (error) {
       // The app itself refuses a change that contradicts the bill on screen, and stores nothing.
       if (!(error instanceof DomainError)) throw error;
@@ -102,7 +102,7 @@ export function createDevice({ world, server, journal, random, user, store, onSn
     if (!action.isQueued) await refreshSnapshot(currentApp);
   }
 
-  async function synchronize() {
+  async function syncWithServer() {
     app ??= await startApp({
       storage,
       connection,
@@ -124,16 +124,16 @@ export function createDevice({ world, server, journal, random, user, store, onSn
       injectFaults();
       connection.isUp = offlineTurnCount === 0;
       offlineTurnCount = Math.max(offlineTurnCount - 1, 0);
-      const currentApp = await synchronize();
+      const currentApp = await syncWithServer();
       await refreshSnapshot(currentApp);
       for (let actionCount = random.integer(1, 4); actionCount > 0 && app; actionCount -= 1)
-        await runAction(currentApp);
+        await runRandomAction(currentApp);
       connection.isUp = false;
     },
     /** Reconnects without faults, sends everything that is waiting, and stops. */
     async drain() {
       Object.assign(connection, { isUp: true, hasFaults: false });
-      await synchronize();
+      await syncWithServer();
       killApp();
     },
   };

@@ -10,7 +10,7 @@ import { commands, queries } from '../../server/operations.js';
  * The real dispatchers, in process. With `isReplayBroken` the server forgets each requestId before it handles it,
  * which the checks must notice.
  */
-export function createServer({ world: { services, chainId, clock }, journal, isReplayBroken }) {
+export function createServer({ environment: { services, chainId, clock }, journal, isReplayBroken }) {
   const acceptedRequests = [];
   const replyPromises = [];
 

@@ -25,15 +25,15 @@ async function loadPayments({ services, chainId }) {
 }
 
 /** Every document that the checks read, by collection name. */
-export async function loadFinalState(world) {
-  const { documents } = world;
-  const stores = world.stores.map(async (store) => ({
+export async function loadFinalState(environment) {
+  const { documents } = environment;
+  const stores = environment.stores.map(async (store) => ({
     ...store,
     ...(await loadCollections(documents, `stores/${store.id}/`, STORE_COLLECTIONS)),
   }));
   return {
     stores: await Promise.all(stores),
-    payments: await loadPayments(world),
+    payments: await loadPayments(environment),
     ...(await loadCollections(documents, '', COLLECTIONS)),
   };
 }

@@ -4,16 +4,16 @@ import { createDevice } from './createDevice.js';
 import { createJournal } from './createJournal.js';
 import { createRandom } from './createRandom.js';
 import { createServer } from './createServer.js';
-import { createWorld } from './createWorld.js';
+import { createEnvironment } from './createEnvironment.js';
 import { loadFinalState } from './loadFinalState.js';
 
 const MAX_TURN_MS = 6 * MINUTE_MS;
 const LATE_REPEAT_CHANCE = 0.1;
 
-function createDevices({ seed, world, server, journal }) {
+function createDevices({ seed, environment, server, journal }) {
   const assignments = [
-    { user: world.owner, store: world.stores[0] },
-    ...world.stores.flatMap((store) => store.staff.map((user) => ({ user, store }))),
+    { user: environment.owner, store: environment.stores[0] },
+    ...environment.stores.flatMap((store) => store.staff.map((user) => ({ user, store }))),
   ];
   function checkSnapshot(sessions) {
     for (const violation of listSharedTableViolations(sessions)) journal.violations.add(violation);
@@ -21,7 +21,7 @@ function createDevices({ seed, world, server, journal }) {
   return assignments.map((assignment, index) =>
     createDevice({
       ...assignment,
-      world,
+      environment,
       server,
       journal,
       random: createRandom(`${seed}/device/${index}`),
@@ -47,13 +47,13 @@ function repeatOldRequest({ server, journal, random }) {
  */
 export async function runSimulation(services, { seed, commandCount, concurrency, isReplayBroken = false, onProgress }) {
   const random = createRandom(seed);
-  const world = await createWorld(services, createRandom(`${seed}/server`));
+  const environment = await createEnvironment(services, createRandom(`${seed}/server`));
   const journal = createJournal();
-  const server = createServer({ world, journal, isReplayBroken });
-  const devices = createDevices({ seed, world, server, journal });
+  const server = createServer({ environment, journal, isReplayBroken });
+  const devices = createDevices({ seed, environment, server, journal });
 
   while (journal.entries.size < commandCount) {
-    world.clock.advance(random.integer(0, MAX_TURN_MS * concurrency));
+    environment.clock.advance(random.integer(0, MAX_TURN_MS * concurrency));
     const activeDevices = new Set(Array.from({ length: concurrency }, () => random.pick(devices)));
     await Promise.all([...activeDevices].map((device) => device.runTurn()));
     if (random.chance(LATE_REPEAT_CHANCE)) repeatOldRequest({ server, journal, random });
@@ -62,5 +62,5 @@ export async function runSimulation(services, { seed, commandCount, concurrency,
   }
   for (const device of devices) await device.drain();
   await server.waitForRequests();
-  return { journal, state: await loadFinalState(world), topupOffer: world.topupOffer };
+  return { journal, state: await loadFinalState(environment), topupOffer: environment.topupOffer };
 }

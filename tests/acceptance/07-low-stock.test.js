@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createTestChain } from '../support/app/createTestChain';
-import { expectText } from '../support/app/interactions';
+import { expectText, pressButton, pressTab } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 import { createGoods, listLowStockPushes, sellGoods } from '../support/stockFixtures';
 
@@ -13,14 +14,20 @@ async function openStockAboveWarning() {
 }
 
 test('selling 1 of 6 at warning level 5 shows the low-stock badge', async () => {
-  const { chain, goodsId } = await openStockAboveWarning();
+  await openStockAboveWarning();
   expect(screen.queryByText('Low stock')).toBeNull();
-  await sellGoods(chain, goodsId);
+  await pressTab('Tables');
+  await pressButton('Counter sale');
+  await pressButton(/^Add Peanuts/);
+  await pressButton('Settle ¥8.00');
+  await pressButton('Cash');
+  await expectText('Paid');
+  act(() => router.navigate('/stock'));
+  expect(await screen.findByRole('button', { name: 'Peanuts, ¥8.00, 5 in stock, Low stock' })).toBeOnTheScreen();
   await expectText('Low stock');
-  expect(screen.getByRole('button', { name: /^Peanuts, ¥8.00, 5 in stock/ })).toBeOnTheScreen();
 });
 
-test('that sale sends the manager a push and raises the in-app badge', async () => {
+test("a cashier's sale sends the manager a push and raises the in-app badge", async () => {
   const { chain, goodsId, notificationPresenter } = await openStockAboveWarning();
   await sellGoods(chain, goodsId);
   expect(await listLowStockPushes(chain)).toMatchObject([{ userIds: expect.arrayContaining([chain.manager.id]) }]);

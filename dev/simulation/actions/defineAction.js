@@ -2,15 +2,15 @@ const RECENT_COUNT = 6;
 
 /** An action on one target, picked at random from `listTargets(view)`. */
 export function defineAction(weight, listTargets, runOnTarget) {
-  function run(view) {
+  function runAction(view) {
     const target = view.random.pick(listTargets(view));
     return target && runOnTarget(view, target);
   }
-  return { weight, run };
+  return { weight, runAction };
 }
 
-export function listMembers({ world }) {
-  return world.members;
+export function listMembers({ environment }) {
+  return environment.members;
 }
 
 export function listGoods({ goods }) {

@@ -3,7 +3,7 @@ import { ownerActions } from './ownerActions.js';
 import { paymentActions } from './paymentActions.js';
 import { sessionActions } from './sessionActions.js';
 
-// An action is `{ weight, run(view) }`. One that is `isQueued` also runs offline; one with no target does nothing.
+// An action is `{ weight, runAction(view) }`. One that is `isQueued` also runs offline; one with no target does nothing.
 const ACTIONS_BY_ROLE = {
   cashier: [...sessionActions, ...paymentActions],
   manager: [...sessionActions, ...paymentActions, ...managerActions],

@@ -98,13 +98,13 @@ export const managerActions = [
   defineStockAction(1, 'countStock', (goodsId, { random }) => ({
     lines: [{ goodsId, countedQty: random.integer(0, 20) }],
   })),
-  defineStockAction(3, 'transferStock', (goodsId, { random, store, world }) => ({
+  defineStockAction(3, 'transferStock', (goodsId, { random, store, environment }) => ({
     fromWarehouseId: store.salesWarehouseId,
-    toWarehouseId: random.pick(world.stores.filter((other) => other !== store)).salesWarehouseId,
+    toWarehouseId: random.pick(environment.stores.filter((other) => other !== store)).salesWarehouseId,
     lines: [{ goodsId, qty: random.integer(1, 8) }],
   })),
   defineAction(1, listGoods, changePrice),
-  { weight: 7, run: addVoucher },
-  { weight: 4, run: issueCoupon },
-  { weight: 2, run: closeDay },
+  { weight: 7, runAction: addVoucher },
+  { weight: 4, runAction: issueCoupon },
+  { weight: 2, runAction: closeDay },
 ];

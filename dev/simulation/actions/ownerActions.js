@@ -18,8 +18,8 @@ function reviewRequest({ submitForm, random }, { input, result }) {
   });
 }
 
-function listCashiers({ world }) {
-  return world.stores.flatMap((store) => store.staff).filter(({ roleId }) => roleId === 'cashier');
+function listCashiers({ environment }) {
+  return environment.stores.flatMap((store) => store.staff).filter(({ roleId }) => roleId === 'cashier');
 }
 
 function setRole({ submitForm }, { id, name, storeIds }, roleId) {
@@ -35,7 +35,7 @@ function revokeAccess(view, cashier) {
 
 async function restoreAccess(view) {
   const cashiers = listCashiers(view);
-  const users = await view.world.documents.getAll(cashiers.map(({ id }) => `users/${id}`));
+  const users = await view.environment.documents.getAll(cashiers.map(({ id }) => `users/${id}`));
   const index = users.findIndex(({ active, roleId }) => !active || roleId !== 'cashier');
   if (index === -1) return;
   if (users[index].active) await setRole(view, cashiers[index], 'cashier');
@@ -45,7 +45,7 @@ async function restoreAccess(view) {
 export const ownerActions = [
   defineAction(6, listPendingRequests, reviewRequest),
   defineAction(1, listCashiers, revokeAccess),
-  { weight: 6, run: restoreAccess },
+  { weight: 6, runAction: restoreAccess },
   defineAction(
     0.5,
     ({ journal }) => journal.listAcknowledged('closeDay').slice(-3),

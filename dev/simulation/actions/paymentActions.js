@@ -25,7 +25,7 @@ function choosePayments(view, member, dueCents) {
 }
 
 async function settleSession(view, session) {
-  const member = session.memberId && (await view.world.documents.get(`members/${session.memberId}`));
+  const member = session.memberId && (await view.environment.documents.get(`members/${session.memberId}`));
   const endedAt = view.getNow();
   const { amountDue } = calculateSessionTotals(session, endedAt);
   return view.submitMoney('settleSession', {
@@ -34,11 +34,11 @@ async function settleSession(view, session) {
     endedAt,
     expectedAmountDue: amountDue,
     payments: choosePayments(view, member, parseCents(amountDue)),
-    pin: view.world.members.find(({ id }) => id === session.memberId)?.pin,
+    pin: view.environment.members.find(({ id }) => id === session.memberId)?.pin,
   });
 }
 
-function topUpMember({ submitMoney, random, store, world: { topupOffer } }, member) {
+function topUpMember({ submitMoney, random, store, environment: { topupOffer } }, member) {
   const { offerId, amount } = random.chance(0.3) ? topupOffer : { amount: formatCents(random.integer(100, 15_000)) };
   return submitMoney('topUpMember', {
     storeId: store.id,

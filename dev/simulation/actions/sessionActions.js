@@ -22,8 +22,8 @@ function transferSession(view, session) {
   return table && view.sessionCommands.transferSession(session, table);
 }
 
-function setSessionMember({ sessionCommands, random, world }, session) {
-  const { id, name } = random.pick(world.members);
+function setSessionMember({ sessionCommands, random, environment }, session) {
+  const { id, name } = random.pick(environment.members);
   return sessionCommands.setSessionMember(session, { id, name, tierName: null, discountPct: '0.00' });
 }
 
@@ -35,7 +35,7 @@ export const sessionActions = [
   defineAction(14, listFreeTables, ({ sessionCommands }, table) => sessionCommands.openSession(table)),
   {
     weight: 4,
-    run: ({ sessionCommands, sessions }) =>
+    runAction: ({ sessionCommands, sessions }) =>
       sessions.length < MAX_UNSETTLED_SESSIONS && sessionCommands.createRetailSession(),
   },
   defineAction(30, listSessions, ({ sessionCommands, random, goods }, session) =>

@@ -53,7 +53,7 @@ async function createMember(owner, storeId, index) {
 }
 
 /** A new chain with three stores, their staff, goods and members. It holds no money and no stock. */
-export async function createWorld(emulatorServices, random) {
+export async function createEnvironment(emulatorServices, random) {
   const clock = createFakeClock(START_TIME);
   const services = { ...emulatorServices, clock, generateId: random.generateId };
   const chainId = randomUUID();
