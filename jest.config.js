@@ -15,7 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'gifted-charts-core',
   'p-timeout',
   'html-template-tag',
-  'html-escaper',
+  'html-element-attributes',
   'uqr',
   'fuzzysort',
 ];

@@ -53,19 +53,36 @@ export async function startBrowserApp({ ports }) {
   const baseURL = `http://127.0.0.1:${server.address().port}`;
   const browser = await launchChromium();
 
+  const storageStatesByLogin = new Map();
+
+  async function createPage(contextOptions, settings) {
+    const context = await browser.newContext({ baseURL, ...contextOptions });
+    await context.addInitScript((value) => (globalThis.baizeBrowserSettings = value), { ports, ...settings });
+    const page = await context.newPage();
+    page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));
+    return page;
+  }
+
+  /** Signs in once and returns the browser storage that keeps the user signed in. */
+  async function loadSignedInStorage(loginEmail, choosesStore) {
+    const page = await createPage({}, { loginEmail });
+    await page.goto('/');
+    await page.getByTestId('signed-in').waitFor();
+    if (choosesStore) await chooseFirstStore(page);
+    const storageState = await page.context().storageState();
+    await page.context().close();
+    return storageState;
+  }
+
   return {
     /** A page with its own storage, signed in as `loginEmail` when that is given. */
     async openPage({ loginEmail, route = '/', choosesStore = true, ...contextOptions }) {
-      const context = await browser.newContext({ baseURL, ...contextOptions });
-      await context.addInitScript((settings) => (globalThis.baizeBrowserSettings = settings), { ports, loginEmail });
-      const page = await context.newPage();
-      page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));
-      if (loginEmail) {
-        await page.goto('/');
-        await page.getByTestId('signed-in').waitFor();
-        if (choosesStore) await chooseFirstStore(page);
+      const loginKey = `${loginEmail} ${choosesStore}`;
+      if (loginEmail && !storageStatesByLogin.has(loginKey)) {
+        storageStatesByLogin.set(loginKey, await loadSignedInStorage(loginEmail, choosesStore));
       }
-      if (!loginEmail || route !== '/') await page.goto(route);
+      const page = await createPage({ storageState: storageStatesByLogin.get(loginKey), ...contextOptions });
+      await page.goto(route);
       return page;
     },
     async close() {
