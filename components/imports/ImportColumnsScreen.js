@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IMPORT_KINDS } from '../../domain/imports/importKinds.js';
@@ -14,10 +15,11 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
+import { EncodingPicker } from './EncodingPicker';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
 
 /** `upload` is the result of `uploadImport`. The user corrects the matched columns and asks for a preview. */
-export function ImportColumnsScreen({ upload, onClose }) {
+export function ImportColumnsScreen({ upload, onEncodingChange, onClose }) {
   const { t } = useTranslation();
   const { store } = useStaff();
   const { api } = useRuntime();
@@ -32,6 +34,8 @@ export function ImportColumnsScreen({ upload, onClose }) {
       setReview({ input, preview: await api.executeQuery('previewImport', input, { timeoutMs: IMPORT_TIMEOUT_MS }) });
     },
   });
+  // Android's back button and the swipe go back one step, as the header's button does.
+  usePreventRemove(true, () => (review ? setReview(null) : onClose()));
   if (review) {
     return <ImportPreviewScreen upload={upload} {...review} onBack={() => setReview(null)} onStarted={onClose} />;
   }
@@ -52,6 +56,7 @@ export function ImportColumnsScreen({ upload, onClose }) {
       footer={<Button flex={1} label={t('imports.preview')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
     >
       <Text color="muted">{t('imports.columnsHint')}</Text>
+      {upload.encoding && <EncodingPicker encoding={upload.encoding} onChange={onEncodingChange} />}
       <FormBody form={form}>
         {needsPlatform && (
           <SelectField name="platform" label={t('imports.filePlatform')} options={listPlatformOptions(t)} />

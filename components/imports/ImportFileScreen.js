@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/imports/importKinds.js';
 import { queryStartedImports } from '../../domain/queries/imports.js';
-import { useCommand } from '../../hooks/useCommand';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { sizes } from '../../lib/design/tokens';
-import { IMPORT_TIMEOUT_MS, KIND_ICONS } from '../../lib/imports/importDisplay';
+import { KIND_ICONS } from '../../lib/imports/importDisplay';
 import { pickImportFile } from '../../lib/imports/pickImportFile';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
@@ -35,10 +34,9 @@ function ImportRow({ importJob }) {
   );
 }
 
-export function ImportFileScreen({ kinds, kind, onKindChange, onUploaded }) {
+export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
   const { t, formatError, formatCount } = useFormat();
   const { store, user } = useStaff();
-  const uploadImport = useCommand('uploadImport', { timeoutMs: IMPORT_TIMEOUT_MS });
   const earlierImports = usePagedCollection(queryStartedImports({ userId: user.id, storeId: store.id, kind }));
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -46,7 +44,7 @@ export function ImportFileScreen({ kinds, kind, onKindChange, onUploaded }) {
     setErrorMessage(null);
     try {
       const file = await pickImportFile();
-      if (file) onUploaded(await uploadImport({ storeId: store.id, kind, ...file }));
+      if (file) await onFile(file);
     } catch (error) {
       setErrorMessage(formatError(error));
     }

@@ -5,6 +5,9 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 200;
 
+/** The encodings that a user can choose when a short CSV file is detected wrongly. */
+export const TEXT_ENCODINGS = ['UTF-8', 'GB18030', 'Big5', 'windows-1252'];
+
 const CODE_HEADERS = ['券码', '券号', '团购券码', '验证码', 'voucher code', 'voucher', 'redemption code', 'code'];
 const SETTLE_VALUE_HEADERS = ['商家应得', '到手金额', '结算价', '结算金额', 'settle value', 'platform pays', 'payout'];
 

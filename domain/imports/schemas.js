@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { allowBlank, cursorSchema, idSchema } from '../schemas.js';
 import { platformSchema } from '../vouchers/schemas.js';
-import { IMPORT_KINDS, MAX_COLUMN_COUNT } from './importKinds.js';
+import { IMPORT_KINDS, MAX_COLUMN_COUNT, TEXT_ENCODINGS } from './importKinds.js';
 
 export const uploadImportSchema = z.object({
   storeId: idSchema,
   kind: z.enum(Object.keys(IMPORT_KINDS)),
   fileName: z.string().trim().min(1).max(255),
   contentBase64: z.string(),
+  encoding: allowBlank(z.enum(TEXT_ENCODINGS)),
 });
 
 export const storeImportSchema = z.object({ storeId: idSchema, importId: idSchema });

@@ -25,12 +25,13 @@ function listExamples({ headers, rows }) {
   return headers.map((_, index) => firstRows.find(({ cells }) => cells[index])?.cells[index] ?? '');
 }
 
-async function handleUploadImport(context, { storeId, kind, fileName, contentBase64 }) {
+async function handleUploadImport(context, input) {
+  const { storeId, kind, fileName } = input;
   const { documents, services, store, user, now } = context;
   assertAccess(user, IMPORT_KINDS[kind].access);
-  const bytes = Buffer.from(contentBase64, 'base64');
-  const table = await readTable(kind, bytes);
-  const { headers } = table;
+  const bytes = Buffer.from(input.contentBase64, 'base64');
+  const table = await readTable(kind, bytes, input.encoding);
+  const { headers, encoding } = table;
   const rowCount = table.rows.length;
   const importId = services.generateId();
   documents.create(`imports/${importId}`, {
@@ -39,6 +40,7 @@ async function handleUploadImport(context, { storeId, kind, fileName, contentBas
     kind,
     fileName,
     rowCount,
+    encoding,
     partCount: writeFileBytes(context, importId, bytes),
     status: 'uploaded',
     createdAt: now,
@@ -48,6 +50,7 @@ async function handleUploadImport(context, { storeId, kind, fileName, contentBas
     kind,
     fileName,
     rowCount,
+    encoding,
     headers,
     examples: listExamples(table),
     columns: matchColumns({ kind, headers, storeName: store.name }),

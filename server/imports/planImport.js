@@ -25,7 +25,7 @@ export async function loadEntries(context, importJob, settings) {
   const { kind } = importJob;
   const { columns } = parseInput(createSettingsSchema(kind), settings);
   const documents = createChainReader(context.services.firestore, context.chainId);
-  const table = await readTable(kind, await loadFileBytes(documents, importJob));
+  const table = await readTable(kind, await loadFileBytes(documents, importJob), importJob.encoding);
   const entries = buildEntries({ kind, table, columns, country: context.chain.country });
   const missingOutcomes = await IMPORTERS[kind].listMissingOutcomes?.({ ...context, documents }, entries, settings);
   return entries.concat(missingOutcomes ?? []);

@@ -38,6 +38,15 @@ test('a column that was not recognised is asked for and can be chosen', async ()
   await expectText('¥8.50');
 });
 
+test('garbled text is read again in the encoding that the user chooses', async () => {
+  const gbkName = Buffer.from('d5c5c8fd', 'hex');
+  const content = Buffer.concat([Buffer.from('Phone,Name\n13800000001,'), gbkName]);
+  await chooseFile(await createTestChain(), 'members', content);
+  await pressButton(/Does the text look wrong/);
+  await pressButton(/^Simplified Chinese/);
+  await expectText('For example: 张三');
+});
+
 test("a statement's preview lists the voucher that it leaves out", async () => {
   const chain = await createTestChain();
   await addRedeemedVoucher(chain, '001234567890');

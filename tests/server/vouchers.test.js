@@ -105,8 +105,11 @@ test('a settle value above the face value is refused beside its field', async ()
   );
 });
 
-test('a face value that is no amount is invalid input', async () => {
-  await assertRefused(addVoucher(await createTestChain(), 'A1', { faceValue: 'free' }), 'INVALID_INPUT');
+test('a value that is blank or no amount is invalid input', async () => {
+  const chain = await createTestChain();
+  for (const fields of [{ faceValue: '' }, { faceValue: 'free' }, { settleValue: ' ' }, { settleValue: '-1' }]) {
+    await assertRefused(addVoucher(chain, 'A1', fields), 'INVALID_INPUT');
+  }
 });
 
 test('a cashier cannot add or refund a voucher', async () => {

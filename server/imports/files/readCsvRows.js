@@ -1,4 +1,3 @@
-import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { DomainError } from '../../../domain/errors.js';
@@ -13,8 +12,7 @@ const HEADER_SEARCH_CHARACTER_COUNT = 64 * 1024;
 // Blank rows included.
 const MAX_RECORD_COUNT = 4 * MAX_ROW_COUNT;
 
-function decodeText(bytes) {
-  const encoding = chardet.detect(bytes);
+function decodeText(bytes, encoding) {
   if (!iconv.encodingExists(encoding)) throw createUnreadableError(`encoding ${encoding}`);
   const text = iconv.decode(bytes, encoding);
   if (text.includes('\0')) throw createUnreadableError('binary content');
@@ -32,8 +30,8 @@ function findDelimiter(kind, text) {
 }
 
 /** The rows of delimited text that are not blank. Reading stops as soon as there are too many. */
-export function readCsvRows(kind, bytes) {
-  const text = decodeText(bytes);
+export function readCsvRows(kind, bytes, encoding) {
+  const text = decodeText(bytes, encoding);
   const rows = [];
   let rowNumber = 0;
 
