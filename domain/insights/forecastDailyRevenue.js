@@ -1,4 +1,4 @@
-import { mean, quantile } from 'simple-statistics';
+import { quantile, sum } from 'simple-statistics';
 import { DomainError } from '../errors.js';
 
 export const MIN_HISTORY_DAYS = 28;
@@ -8,6 +8,7 @@ const WEEK_DAYS = 7;
 const LEVEL_HALF_LIVES_DAYS = [7, 14, 28, 56, 112];
 const WEEKDAY_HALF_LIFE_DAYS = 26 * WEEK_DAYS;
 const ERROR_WINDOW_DAYS = 52 * WEEK_DAYS;
+const SCORED_WEEK_COUNT = 4;
 const CLOSED_WEEK_COUNT = 3;
 const RANGE_PROBABILITIES = [0.1, 0.9];
 
@@ -21,6 +22,31 @@ function calculateDecayedMean(points, originIndex, halfLifeDays) {
     totalWeight += weight;
   }
   return weightedSum / totalWeight;
+}
+
+/** Squared errors of predicting each of the last weeks by the decayed mean of the days before it. */
+function listRecentSquaredErrors(points, originIndex, halfLifeDays) {
+  return Array.from({ length: SCORED_WEEK_COUNT }, (_, index) => originIndex - (index + 1) * WEEK_DAYS).flatMap(
+    (weekStart) => {
+      const earlierPoints = points.filter(({ dayIndex }) => dayIndex < weekStart);
+      if (earlierPoints.length === 0) return [];
+      const level = calculateDecayedMean(earlierPoints, weekStart, halfLifeDays);
+      return points
+        .filter(({ dayIndex }) => dayIndex >= weekStart && dayIndex < weekStart + WEEK_DAYS)
+        .map(({ value }) => (value - level) ** 2);
+    },
+  );
+}
+
+/** Weights each memory by the likelihood of its recent errors, so the short ones take over after a lasting change. */
+function estimateLevel(points, originIndex) {
+  const errorLists = LEVEL_HALF_LIVES_DAYS.map((halfLifeDays) =>
+    listRecentSquaredErrors(points, originIndex, halfLifeDays),
+  );
+  const errorSums = errorLists.map((errors) => sum(errors) + Number.EPSILON);
+  const weights = errorSums.map((errorSum) => (Math.min(...errorSums) / errorSum) ** (errorLists[0].length / 2));
+  const levels = LEVEL_HALF_LIVES_DAYS.map((halfLifeDays) => calculateDecayedMean(points, originIndex, halfLifeDays));
+  return sum(levels.map((level, index) => level * weights[index])) / sum(weights);
 }
 
 /**
@@ -42,9 +68,7 @@ function fitModel(openDays, originIndex) {
     dayIndex,
     value: value / weekdayMeans[dayIndex % WEEK_DAYS],
   }));
-  const level = mean(
-    LEVEL_HALF_LIVES_DAYS.map((halfLifeDays) => calculateDecayedMean(relativeDays, originIndex, halfLifeDays)),
-  );
+  const level = estimateLevel(relativeDays, originIndex);
   return (dayIndex) => (level * weekdayMeans[dayIndex % WEEK_DAYS]) ** 2 || 0;
 }
 

@@ -54,3 +54,9 @@ test('a week of holiday does not lower the forecast', () => {
 test('three weeks of history are too few', () => {
   assert.throws(() => predictWeek([...WEEK, ...WEEK, ...WEEK]), { reason: 'NOT_ENOUGH_HISTORY' });
 });
+
+test('two months after a hall doubles its sales, the forecast has caught up', () => {
+  const series = generateSeries({ noise: 0.1, getLevel: (dayIndex) => (dayIndex < 644 ? 1 : 2) });
+  const ratio = mean(predictWeek(series)) / (2 * mean(WEEK));
+  assert.ok(ratio > 0.92 && ratio < 1.08, `forecast ÷ true level is ${ratio}`);
+});
