@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIdentifier } from '../../domain/accounts/identifier.js';
 import { useAccount } from '../../providers/AccountProvider';
-import { Banner } from '../ui/Banner';
+import { MemberEntryButton } from '../portal/MemberEntryButton';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -41,7 +41,7 @@ export function NoChainScreen() {
           onPress={() => router.push('/new-hall')}
         />
       </RowGroup>
-      <Banner message={t('signIn.noChainMember')} />
+      <MemberEntryButton />
     </WelcomeScreen>
   );
 }

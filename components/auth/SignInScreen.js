@@ -6,6 +6,7 @@ import { useDeviceCountry } from '../../hooks/accounts/useDeviceCountry';
 import { useSignInApi } from '../../hooks/accounts/useSignInApi';
 import { useForm } from '../../hooks/useForm';
 import { FormBody } from '../form/FormBody';
+import { MemberEntryButton } from '../portal/MemberEntryButton';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -63,12 +64,10 @@ export function SignInScreen() {
           hint={t('signIn.invitedHint')}
         />
       )}
-      <Button
-        variant="secondary"
-        label={t('signIn.newHall')}
-        style={{ marginTop: 'auto' }}
-        onPress={() => router.push('/new-hall')}
-      />
+      <Column gap="xxs" style={{ marginTop: 'auto' }}>
+        <Button variant="secondary" label={t('signIn.newHall')} onPress={() => router.push('/new-hall')} />
+        <MemberEntryButton />
+      </Column>
     </WelcomeScreen>
   );
 }

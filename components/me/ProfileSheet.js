@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { updateProfileSchema } from '../../domain/staff/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -11,15 +10,12 @@ import { Card } from '../ui/Card';
 export function ProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const { user } = useStaff();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSheetForm({
     commandName: 'updateProfile',
     schema: updateProfileSchema,
     initialValues: { name: user.name },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      onClose();
-    },
+    successMessage: t('common.saved'),
+    onClose,
   });
   return (
     <FormSheet form={form} title={t('me.profile')} onClose={onClose}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { updateChainSchema } from '../../domain/setup/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -9,16 +8,13 @@ import { ChainFields } from './ChainFields';
 
 export function ChainSheet({ onClose }) {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
   const { name, country, currency, discountLimitPct } = useStaff().chain;
-  const form = useCommandForm({
+  const form = useSheetForm({
     commandName: 'updateChain',
     schema: updateChainSchema,
     initialValues: { name, country, currency, discountLimitPct: String(discountLimitPct) },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      onClose();
-    },
+    successMessage: t('common.saved'),
+    onClose,
   });
   return (
     <FormSheet form={form} title={t('business.edit')} onClose={onClose}>

@@ -70,7 +70,7 @@ export const scenes = [
   { name: 'account-new-chain', route: '/new-hall', prepare: (page, demo) => signInByCode(page, demo, 'E-mail') },
   { name: 'account-first-store', login: async (demo) => (await createNewOwner(demo)).email },
   { name: 'account-checklist', login: createOwnerWithStore, route: '/tables' },
-  { name: 'account-store-picker', login: 'areaManager' },
+  { name: 'account-store-picker', login: 'areaManager', choosesStore: false },
   { name: 'me-manager', login: 'manager', route: '/me' },
   { name: 'me-coach', login: 'coach', route: '/me' },
   { name: 'me-settings', login: 'manager', route: '/me', prepare: (page) => scrollTo(page, 'Sign out') },

@@ -1,18 +1,5 @@
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
-/** A scene of the owner, who first picks a store. */
-function defineOwnerScene({ prepare, ...scene }) {
-  return {
-    ...scene,
-    login: 'owner',
-    async prepare(page, demo) {
-      await pressButton(page, 'Riverside');
-      await page.goto(scene.route);
-      await prepare?.(page, demo);
-    },
-  };
-}
-
 async function inviteCashier({ staff, stores }) {
   const invitation = { name: 'Zhao Min', identifier: 'zhao.min@baize.test', roleId: 'cashier' };
   await staff.owner.execute('inviteStaff', { ...invitation, storeIds: [stores.riverside.id] });
@@ -65,5 +52,5 @@ export const scenes = [
         await page.getByRole('progressbar', { name: 'Export all data' }).waitFor();
       },
     },
-  ].map(defineOwnerScene),
+  ].map((scene) => ({ ...scene, login: 'owner' })),
 ];

@@ -8,7 +8,7 @@ export const RATE_LIMITS = {
   codeResend: { maxCount: 1, windowMs: CODE_RESEND_DELAY_MS },
   codesPerHour: { maxCount: 5, windowMs: HOUR_MS },
   codesPerDay: { maxCount: 15, windowMs: DAY_MS },
-  codesByAddress: { maxCount: 100, windowMs: HOUR_MS },
+  codesByAddress: { maxCount: 300, windowMs: HOUR_MS },
   passwordAttempts: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   passwordAttemptsByAddress: { maxCount: 100, windowMs: 15 * MINUTE_MS },
   hallLookupsByAddress: { maxCount: 600, windowMs: HOUR_MS },

@@ -8,6 +8,7 @@ import { hashKey } from '../accounts/hashKey.js';
 import { MESSAGE_TEXTS } from '../accounts/messageTexts.js';
 import { consumeRateLimits } from '../accounts/rateLimits.js';
 import { assertReachable, sendMessage } from '../accounts/sendMessage.js';
+import { getChainReference } from '../core/chainDocuments.js';
 import { getInvitationLookupPath } from './invitationPaths.js';
 import { assertCoversAccess, loadGrantedAccess } from './staffAccess.js';
 
@@ -22,8 +23,18 @@ async function assertNotOnStaff({ documents }, identifier) {
   }
 }
 
+async function sendInvitation({ services, chainId, chain, user }, { invitationId, identifier, language }) {
+  const message = MESSAGE_TEXTS[language].buildInvitationMessage({
+    inviterName: user.name,
+    chainName: chain.name,
+    identifier,
+  });
+  const isDelivered = await sendMessage(services, identifier, message);
+  await getChainReference(services.firestore, chainId, `invitations/${invitationId}`).update({ isDelivered });
+}
+
 /** Inviting an identifier again replaces its invitation and sends the message again. */
-async function handleInviteStaff(context, { identifier, name, roleId, storeIds }) {
+async function handleInviteStaff(context, { identifier, name, roleId, storeIds, language }) {
   const { documents, services, chainId, user, now } = context;
   assertReachable(services, identifier);
   const access = await loadGrantedAccess(context, { roleId, storeIds });
@@ -38,17 +49,14 @@ async function handleInviteStaff(context, { identifier, name, roleId, storeIds }
     chainId,
     expiresAt: new Date(now + INVITATION_LIFETIME_DAYS * DAY_MS),
   });
+  // A follow-up, so that replaying the requestId sends nothing.
+  context.afterCommit(() => sendInvitation(context, { invitationId, identifier, language }));
   return { invitationId };
 }
 
-async function sendInvitation({ documents, services, auth }, { identifier, language }, result) {
-  const [chain, inviter] = await documents.getAll(['', `users/${auth.uid}`]);
-  const message = MESSAGE_TEXTS[language].buildInvitationMessage({
-    inviterName: inviter.name,
-    chainName: chain.name,
-    identifier,
-  });
-  return { ...result, isDelivered: await sendMessage(services, identifier, message) };
+async function addDeliveryStatus({ documents }, _input, { invitationId }) {
+  const invitation = await documents.get(`invitations/${invitationId}`);
+  return { invitationId, isDelivered: invitation?.isDelivered ?? false };
 }
 
 async function handleCancelInvitation({ documents, user, auditDetails }, { invitationId }) {
@@ -79,7 +87,7 @@ export const inviteStaff = {
   access: 'staff.manage',
   schema: inviteStaffSchema,
   handler: handleInviteStaff,
-  complete: sendInvitation,
+  complete: addDeliveryStatus,
 };
 export const cancelInvitation = { access: 'staff.manage', schema: invitationIdSchema, handler: handleCancelInvitation };
 export const listInvitations = { access: 'staff.manage', schema: listStaffSchema, handler: handleListInvitations };

@@ -154,6 +154,14 @@ test('an invitation whose message fails is kept and reported as undelivered', as
   assert.equal((await chain.manager.query('listInvitations')).items.length, 1);
 });
 
+test('replaying an invitation reports its delivery and sends no second message', async () => {
+  const { chain, signIn, identifier } = await setUpChain();
+  const input = { identifier, name: 'Chen Yu', roleId: 'cashier', storeIds: [chain.storeId] };
+  await chain.manager.execute('inviteStaff', input, { requestId: 'invite-1' });
+  const { isDelivered } = await chain.manager.execute('inviteStaff', input, { requestId: 'invite-1' });
+  assert.deepEqual({ isDelivered, messageCount: signIn.printedLines.length }, { isDelivered: true, messageCount: 1 });
+});
+
 test("another chain's invitation does not take an active staff member", async () => {
   const { chain, signIn, inviteStaff } = await setUpChain();
   const employer = await createTestChain({ tableCount: 0 });
