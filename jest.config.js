@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'html-template-tag',
   'html-element-attributes',
   'uqr',
+  'country-to-currency',
   'fuzzysort',
 ];
 
