@@ -26,20 +26,23 @@ function countIssues(schema, value) {
   return schema.safeParse(value).error?.issues.length ?? 0;
 }
 
-/** Starts from each field's first sample and changes one field at a time while that removes an issue. */
-function buildObject(schema, shape, knownValues) {
+/**
+ * Starts from each field's first sample and changes one field at a time while that removes an issue. The variants that
+ * follow the result are for a refinement of an enclosing array.
+ */
+function listObjects(schema, shape, knownValues) {
   const samplesByField = Object.entries(shape).map(([name, fieldSchema]) => {
     const samples = listSamples(fieldSchema, knownValues);
     const isKnown = name in knownValues && countIssues(fieldSchema, knownValues[name]) === 0;
     return [name, isKnown ? [knownValues[name], ...samples] : samples];
   });
   let object = Object.fromEntries(samplesByField.map(([name, [sample]]) => [name, sample]));
-  for (const [name, samples] of samplesByField.toReversed()) {
+  const listVariants = ([name, samples]) => samples.map((sample) => ({ ...object, [name]: sample }));
+  for (const field of samplesByField.toReversed()) {
     const issueCount = countIssues(schema, object);
-    const variants = samples.map((sample) => ({ ...object, [name]: sample }));
-    object = variants.find((variant) => countIssues(schema, variant) < issueCount) ?? object;
+    object = listVariants(field).find((variant) => countIssues(schema, variant) < issueCount) ?? object;
   }
-  return object;
+  return [object, ...samplesByField.flatMap(listVariants)];
 }
 
 /** Values with the structure of `schema`. An object is built to pass `outerSchema`, which holds its refinements. */
@@ -47,7 +50,7 @@ function listCandidates(schema, outerSchema, knownValues) {
   const { type, shape, element, options, entries, values, innerType, ...pipe } = schema.def;
   const listInner = (innerSchema) => listCandidates(innerSchema, outerSchema, knownValues);
   if (innerType) return [undefined, ...listInner(innerType)];
-  if (type === 'object') return [buildObject(outerSchema, shape, knownValues)];
+  if (type === 'object') return listObjects(outerSchema, shape, knownValues);
   if (type === 'array') return [...listSamples(element, knownValues).map((sample) => [sample]), []];
   if (type === 'pipe') return listInner(pipe.in.def.type === 'transform' ? pipe.out : pipe.in);
   if (type === 'union') return options.flatMap(listInner);

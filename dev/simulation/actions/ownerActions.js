@@ -1,7 +1,8 @@
 import { defineAction } from './defineAction.js';
 
 function listPendingRequests({ journal }) {
-  const reviewedIds = new Set(journal.listAcknowledged('reviewRequest').map(({ input }) => input.requestId));
+  const reviews = [...journal.entries.values()].filter(({ commandName }) => commandName === 'reviewRequest');
+  const reviewedIds = new Set(reviews.map(({ input }) => input.requestId));
   return journal
     .listAcknowledged('transferStock', 'applyDiscount', 'giftGoods')
     .filter(({ result }) => result.requestId && !reviewedIds.has(result.requestId))

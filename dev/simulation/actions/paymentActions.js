@@ -54,6 +54,10 @@ function applyCoupon(view, { storeId, id: sessionId }) {
   return couponId && view.submitForm('applyCoupon', { storeId, sessionId, couponId });
 }
 
+function removeCoupon({ submitForm }, { storeId, id: sessionId }) {
+  return submitForm('removeCoupon', { storeId, sessionId });
+}
+
 function applyDiscount({ submitForm, random }, { storeId, id: sessionId }) {
   return submitForm('applyDiscount', {
     storeId,
@@ -81,6 +85,7 @@ export const paymentActions = [
   ),
   defineAction(6, listMembers, topUpMember),
   defineAction(3, listSessions, applyCoupon),
+  defineAction(3, ({ sessions }) => sessions.filter(({ coupon }) => coupon), removeCoupon),
   defineAction(1.5, listSessions, applyDiscount),
   defineAction(1, (view) => listLines(view, 'goods'), giftGoods),
 ];
