@@ -4,6 +4,7 @@ import { LIVE_PRESETS } from '../../domain/reports/periods.js';
 import { useDashboard } from '../../hooks/reports/useDashboard';
 import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
 import { getPeriodLabels } from '../../lib/reports/periodLabels';
 import { getReportRoute } from '../../lib/reports/reportRoutes';
 import { UnclosedDayBanner } from '../closing/UnclosedDayBanner';
@@ -22,6 +23,7 @@ export function DashboardScreen() {
   const format = useFormat();
   const { t } = format;
   const [period, setPeriod] = useState({ preset: 'today' });
+  const today = useToday();
   const scope = useStoreScope();
   const resource = useDashboard(scope.stores, period);
 
@@ -30,7 +32,7 @@ export function DashboardScreen() {
   }
 
   function renderDashboard(dashboard) {
-    const { label, previousLabel, comparisonText } = getPeriodLabels(format, period, dashboard);
+    const { label, previousLabel, comparisonText } = getPeriodLabels(format, period, dashboard, today);
     const revenueTitle = t('reports.figures.revenueCents');
     return (
       <>
@@ -54,11 +56,11 @@ export function DashboardScreen() {
   return (
     <Screen isTab header={<TabHeader title={t('tabs.dashboard')} allowsAllStores />} onRefresh={resource.retry}>
       <SetupChecklist />
-      <UnclosedDayBanner />
       <PeriodChips presets={LIVE_PRESETS} period={period} onChange={setPeriod} />
       <ResourceView resource={resource} showsAge={false}>
         {renderDashboard}
       </ResourceView>
+      <UnclosedDayBanner />
       <DashboardLinks />
     </Screen>
   );

@@ -4,7 +4,9 @@ import { listGroupFigures, REPORTS } from '../../domain/reports/reportTypes.js';
 import { getMonthRange } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
+import { useToday } from '../../hooks/useNow';
 import { formatFigure } from '../../lib/reports/formatFigure';
+import { isSameYear } from '../../lib/reports/periodLabels';
 import { Button } from '../ui/Button';
 import { DataTable } from '../ui/DataTable';
 import { RowGroup } from '../ui/RowGroup';
@@ -25,6 +27,7 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   const format = useFormat();
   const { t } = format;
   const { isTablet } = useLayout();
+  const today = useToday();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const { metric } = REPORTS[type];
   const figureNames = listGroupFigures(type, grouping);
@@ -34,7 +37,7 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   const shownGroups = groups.slice(0, shownCount);
 
   function formatName(group) {
-    if (grouping === 'day') return format.formatDate(group.id, 'medium');
+    if (grouping === 'day') return format.formatDate(group.id, isSameYear(group.id, today) ? 'medium' : 'long');
     return grouping === 'month' ? format.formatMonth(group.id) : getGroupName(grouping, group, t);
   }
 

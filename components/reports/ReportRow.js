@@ -23,8 +23,8 @@ function joinParts(parts) {
 
 function getRowTitle(row, type, t) {
   if (REPORTS[type].rowTarget === 'member') return row.memberName;
-  const placeName = row.tableLabel ? t('reports.tableName', { label: row.tableLabel }) : t('reports.counterSale');
-  return joinParts([row.coachNames, placeName, row.memberName]);
+  const tableName = row.tableLabel ? t('reports.tableName', { label: row.tableLabel }) : t('reports.counterSale');
+  return joinParts([row.coachNames, tableName, row.memberName]);
 }
 
 function getAmountDetail(row, { t, formatMoney, formatMinutes }) {

@@ -6,6 +6,7 @@ import { getStoreDate } from '../../domain/time.js';
 import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
+import { formatRange } from '../../lib/reports/periodLabels';
 import { useStaff } from '../../providers/StaffContext';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -26,7 +27,8 @@ function getInitialPeriod(presets, requestedPeriod) {
 
 /** `requestedStoreId` and `requestedPeriod` come from the route and may be missing or invalid. */
 export function ReportScreen({ type, requestedStoreId, requestedPeriod }) {
-  const { t, formatDateRange } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const { stores } = useStaff();
   const { presets } = REPORTS[type];
   const [storeId, setStoreId] = useState(requestedStoreId);
@@ -37,7 +39,7 @@ export function ReportScreen({ type, requestedStoreId, requestedPeriod }) {
   const scope = useStoreScope(storeId);
   const today = useClockValue((now) => getStoreDate(scope.stores[0], now));
   const input = { type, storeIds: scope.stores.map(({ id }) => id), period };
-  const subtitle = `${scope.name} · ${formatDateRange(resolvePeriod(period, today))}`;
+  const subtitle = `${scope.name} · ${formatRange(format, resolvePeriod(period, today), today)}`;
   const closeSheet = () => setSheetName(null);
 
   function handleNarrow(narrowing) {

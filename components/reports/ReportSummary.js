@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { spacing } from '../../lib/design/tokens';
@@ -15,7 +15,8 @@ import { ReportGroups } from './ReportGroups';
 import { ReportTotals } from './ReportTotals';
 import { TrendCard } from './TrendCard';
 
-const SCROLLER_STYLE = { marginHorizontal: -spacing.md };
+// Reaches the screen's edges, past its gutter, so that the chips can scroll there.
+const FRAME_STYLE = { flex: 1, marginHorizontal: -spacing.md };
 const CONTENT_STYLE = { paddingHorizontal: spacing.md, paddingBottom: spacing.xl, gap: spacing.sm };
 
 /** The totals, chart and groupings of the report that `input` selects. */
@@ -48,13 +49,11 @@ export function ReportSummary({ input, onNarrow }) {
   }
 
   return (
-    <ScrollView
-      style={SCROLLER_STYLE}
-      contentContainerStyle={CONTENT_STYLE}
-      refreshControl={<PullToRefresh onRefresh={resource.retry} />}
-    >
-      {type === 'archive' && <Banner icon="archive" message={t('reports.archiveNotice')} />}
-      <ResourceView resource={resource}>{renderReport}</ResourceView>
-    </ScrollView>
+    <View style={FRAME_STYLE}>
+      <ScrollView contentContainerStyle={CONTENT_STYLE} refreshControl={<PullToRefresh onRefresh={resource.retry} />}>
+        {type === 'archive' && <Banner icon="archive" message={t('reports.archiveNotice')} />}
+        <ResourceView resource={resource}>{renderReport}</ResourceView>
+      </ScrollView>
+    </View>
   );
 }

@@ -33,6 +33,7 @@ export const TrendLines = memo(function TrendLines({ points, width, height, poin
       spacing={pointSpacing}
       initialSpacing={chartSizes.endPoint}
       endSpacing={0}
+      overflowBottom={chartSizes.endPoint}
       disableScroll
       maxValue={stepCents * SECTION_COUNT}
       noOfSections={SECTION_COUNT}

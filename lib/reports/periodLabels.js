@@ -1,26 +1,29 @@
 import { isSingleDate } from '../../domain/reports/periods.js';
 
-function formatRange({ formatDate }, range, style) {
+export function isSameYear(leftDate, rightDate) {
+  return leftDate.slice(0, 4) === rightDate.slice(0, 4);
+}
+
+/** A range as text, with the year only where it is not that of `today`. */
+export function formatRange({ formatDate }, range, today) {
   const { startDate, endDate } = range;
-  return isSingleDate(range)
-    ? formatDate(startDate, style)
-    : `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
+  const endText = formatDate(endDate, isSameYear(endDate, today) && isSameYear(startDate, today) ? 'short' : 'long');
+  if (isSingleDate(range)) return endText;
+  return `${formatDate(startDate, isSameYear(startDate, endDate) ? 'short' : 'long')} – ${endText}`;
 }
 
 /** The dashboard's names for a period (`label`) and the one before it (`previousLabel`), and the `comparisonText`. */
-export function getPeriodLabels(format, { preset }, { range, comparison }) {
+export function getPeriodLabels(format, { preset }, { range, comparison }, today) {
   const { t } = format;
-  const isWithinYear = comparison.range.startDate.slice(0, 4) === range.endDate.slice(0, 4);
-  const dateStyle = isWithinYear ? 'short' : 'long';
   const values = {
     weekday: format.formatDate(comparison.range.startDate, 'weekday'),
-    dates: formatRange(format, comparison.range, dateStyle),
+    dates: formatRange(format, comparison.range, today),
     time: comparison.untilTime,
   };
   // A month that is one day old is compared as that day.
   const textName = preset === 'month' && isSingleDate(range) ? 'today' : preset;
   return {
-    label: preset === 'custom' ? formatRange(format, range, dateStyle) : t(`reports.presets.${textName}`),
+    label: preset === 'custom' ? formatRange(format, range, today) : t(`reports.presets.${textName}`),
     previousLabel: t(`dashboard.previous.${textName}`, values),
     comparisonText: t(`dashboard.versus.${textName}`, values),
   };
