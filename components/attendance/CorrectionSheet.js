@@ -22,7 +22,7 @@ export function CorrectionSheet({ storeId, type = 'in', at, replacesPunchId = nu
     input: { storeId, replacesPunchId },
     initialValues: {
       type,
-      date: wallClock?.date ?? addDays(calendarDate, -1),
+      date: wallClock ? [wallClock.date, calendarDate].sort()[0] : addDays(calendarDate, -1),
       time: replacesPunchId ? wallClock.time : '',
       reason: '',
     },

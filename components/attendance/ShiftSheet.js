@@ -1,4 +1,5 @@
 import { CORRECTION_WINDOW_DAYS, isCorrectable } from '../../domain/attendance/requestRules.js';
+import { estimateMissingPunch } from '../../domain/attendance/shifts.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { useStaff } from '../../providers/StaffContext';
@@ -13,7 +14,12 @@ function PunchRow({ type, shift, onCorrect }) {
   const [punch, otherPunch] = type === 'in' ? [shift.clockIn, shift.clockOut] : [shift.clockOut, shift.clockIn];
   const { at } = punch ?? otherPunch;
   const canCorrect = useClockValue((now) => isCorrectable(at, now));
-  const correction = { storeId: shift.storeId, type, at, replacesPunchId: punch?.id ?? null };
+  const correction = {
+    storeId: shift.storeId,
+    type,
+    at: punch ? at : estimateMissingPunch(otherPunch),
+    replacesPunchId: punch?.id ?? null,
+  };
   const details = [punch ? formatDateTime(at) : t('attendance.noPunch')];
   if (punch?.source === 'correction') details.push(t('attendance.corrected'));
   return (

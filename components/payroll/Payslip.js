@@ -21,7 +21,7 @@ function RateItemRow({ item, amount }) {
       title={t(`payroll.items.${item.kind}`)}
       subtitle={formatItemFormula(format, item)}
       value={formatMoney(amount)}
-      valueDetail={`${formatDate(item.startDate)} – ${formatDate(item.endDate)}`}
+      valueDetail={[...new Set([item.startDate, item.endDate])].map((date) => formatDate(date)).join(' – ')}
     />
   );
 }

@@ -5,6 +5,13 @@ export const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
 /** Punches further apart than this never form a shift, also after a correction. */
 export const MAX_SHIFT_MS = 24 * HOUR_MS;
 
+const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
+
+/** The likely instant of the punch that would pair with `punch`, so that a form starts on the right side of midnight. */
+export function estimateMissingPunch({ type, at }) {
+  return type === 'in' ? at + TYPICAL_SHIFT_MS : at - TYPICAL_SHIFT_MS;
+}
+
 export function isOnShift(latestPunch, now) {
   return latestPunch?.type === 'in' && now - latestPunch.at < RUNNING_SHIFT_LIMIT_MS;
 }

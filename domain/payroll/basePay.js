@@ -3,7 +3,7 @@ import { sumShiftMinutes } from '../attendance/shifts.js';
 import { scaleAmount } from '../money.js';
 import { addDays, countDays, getMonthRange } from '../time.js';
 
-export const PAID_LEAVE_MINUTES_PER_DAY = 8 * 60;
+const PAID_LEAVE_MINUTES_PER_DAY = 8 * 60;
 
 /** Splits `month` into the date ranges of one pay rate each. `payRates` are in order of `effectiveDate`. */
 export function listPaySegments({ month, payRates, lastPaidDate }) {
@@ -22,37 +22,42 @@ export function listPaySegments({ month, payRates, lastPaidDate }) {
     .filter(({ startDate, endDate }) => startDate <= endDate);
 }
 
-function countLeaveDays(segment, leaves, isPaid) {
-  return leaves.filter((leave) => leave.isPaid === isPaid).flatMap((leave) => listSharedDates(segment, leave)).length;
+/** The part of `segment` from its first to its last day of leave, with the `dayCount` of leave; null if it has none. */
+function narrowToLeave(segment, leaves, isPaid) {
+  const dates = leaves
+    .filter((leave) => leave.isPaid === isPaid)
+    .flatMap((leave) => listSharedDates(segment, leave))
+    .sort();
+  return dates.length > 0 ? { ...segment, startDate: dates[0], endDate: dates.at(-1), dayCount: dates.length } : null;
 }
 
-function prorateMonthlyPay(kind, segment, dayCount, month) {
+function prorateMonthlyPay(item, month) {
   const { startDate, endDate } = getMonthRange(month);
   const monthDayCount = countDays(startDate, endDate);
-  return { ...segment, kind, dayCount, monthDayCount, amount: scaleAmount(segment.rate, dayCount, monthDayCount) };
+  return { ...item, monthDayCount, amount: scaleAmount(item.rate, item.dayCount, monthDayCount) };
 }
 
 function listHourlyItems(segment, { shifts, leaves }) {
   const minutes = sumShiftMinutes(shifts.filter(({ date }) => date >= segment.startDate && date <= segment.endDate));
-  const dayCount = countLeaveDays(segment, leaves, true);
-  const workedItem = { ...segment, kind: 'hourly', minutes, amount: scaleAmount(segment.rate, minutes, 60) };
-  if (dayCount === 0) return [workedItem];
-  const leaveAmount = scaleAmount(segment.rate, dayCount * PAID_LEAVE_MINUTES_PER_DAY, 60);
-  return [workedItem, { ...segment, kind: 'paid_leave', dayCount, amount: leaveAmount }];
+  const items = [{ ...segment, kind: 'hourly', minutes }];
+  const leave = narrowToLeave(segment, leaves, true);
+  if (leave) items.push({ ...leave, kind: 'paid_leave', minutes: leave.dayCount * PAID_LEAVE_MINUTES_PER_DAY });
+  return items.map((item) => ({ ...item, amount: scaleAmount(item.rate, item.minutes, 60) }));
 }
 
 export function listBaseItems({ month, segments, shifts, leaves }) {
-  return segments.flatMap((segment) =>
-    segment.basis === 'monthly'
-      ? [prorateMonthlyPay('monthly', segment, countDays(segment.startDate, segment.endDate), month)]
-      : listHourlyItems(segment, { shifts, leaves }),
-  );
+  return segments.flatMap((segment) => {
+    if (segment.basis === 'hourly') return listHourlyItems(segment, { shifts, leaves });
+    const dayCount = countDays(segment.startDate, segment.endDate);
+    return [prorateMonthlyPay({ ...segment, kind: 'monthly', dayCount }, month)];
+  });
 }
 
 /** Unpaid leave is deducted from monthly pay only: hourly pay never counted those days. */
 export function listUnpaidLeaveItems({ month, segments, leaves }) {
   return segments
     .filter((segment) => segment.basis === 'monthly')
-    .map((segment) => prorateMonthlyPay('unpaid_leave', segment, countLeaveDays(segment, leaves, false), month))
-    .filter((item) => item.dayCount > 0);
+    .map((segment) => narrowToLeave(segment, leaves, false))
+    .filter(Boolean)
+    .map((leave) => prorateMonthlyPay({ ...leave, kind: 'unpaid_leave' }, month));
 }

@@ -38,7 +38,7 @@ function listCashRows(format, report) {
   const { t, formatMoney } = format;
   const { cashShifts, cashVariance, cashOutsideShifts } = report;
   return [
-    { label: t('closing.cashTaken'), value: formatMoney(getNetCash(report)) },
+    { label: t('closing.netCash'), value: formatMoney(getNetCash(report)) },
     { label: t('closing.cashOutsideShifts'), value: formatMoney(cashOutsideShifts) },
     ...cashShifts.map((shift) =>
       buildVarianceRow(format, `${shift.openedByName} ${formatShiftHours(format, shift)}`, shift.variance),

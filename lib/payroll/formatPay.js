@@ -1,5 +1,3 @@
-import { PAID_LEAVE_MINUTES_PER_DAY } from '../../domain/payroll/basePay.js';
-
 export function formatPayRate({ t, formatMoney }, { basis, amount }) {
   return t(`payroll.payRate.${basis}`, { amount: formatMoney(amount) });
 }
@@ -30,6 +28,6 @@ export function formatItemFormula({ t, formatMoney, formatMinutes }, { kind, rat
     rate: formatMoney(rate),
     dayCount,
     monthDayCount,
-    duration: formatMinutes(minutes ?? dayCount * PAID_LEAVE_MINUTES_PER_DAY),
+    duration: formatMinutes(minutes ?? 0),
   });
 }
