@@ -11,7 +11,6 @@ import { TextField } from '../form/TextField';
 import { TimeField } from '../form/TimeField';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Grid } from '../ui/Grid';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -24,10 +23,8 @@ function SlotSheet({ slot, onSave, onClose }) {
   const form = useForm({ schema: matchSlotSchema, initialValues: slot, onSubmit: onSave });
   return (
     <FormSheet form={form} title={t('bookings.slot')} submitLabel={t('common.done')} onClose={onClose}>
-      <Grid gap="sm">
-        <DateField name="date" label={t('common.date')} minDate={today} />
-        <TimeField name="time" label={t('bookings.time')} />
-      </Grid>
+      <DateField name="date" label={t('common.date')} minDate={today} />
+      <TimeField name="time" label={t('bookings.time')} />
       <TextField name="capacity" label={t('bookings.capacity')} inputMode="numeric" />
     </FormSheet>
   );

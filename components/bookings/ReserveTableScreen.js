@@ -15,7 +15,6 @@ import { FormScreen } from '../form/FormScreen';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
 import { TimeField } from '../form/TimeField';
-import { Grid } from '../ui/Grid';
 import { SectionHeader } from '../ui/SectionHeader';
 import { GuestFields } from './GuestFields';
 
@@ -55,15 +54,13 @@ export function ReserveTableScreen({ initialDate }) {
       subtitle={store.name}
       submitLabel={t('bookings.confirmReserve')}
     >
-      <Grid gap="sm">
-        <DateField
-          name="date"
-          label={t('common.date')}
-          minDate={today}
-          maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT - 1)}
-        />
-        <TimeField name="time" label={t('bookings.time')} />
-      </Grid>
+      <DateField
+        name="date"
+        label={t('common.date')}
+        minDate={today}
+        maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT - 1)}
+      />
+      <TimeField name="time" label={t('bookings.time')} />
       <ChoiceField
         name="minutes"
         label={t('bookings.duration')}

@@ -109,6 +109,13 @@ test('a workbook that declares its range as A1 is read in full', async () => {
   assert.deepEqual(await readCells('goods', workbook), GOODS_CELLS);
 });
 
+test('an error cell of a workbook is read as its text, not as a blank', async () => {
+  const workbook = await editSheet([['Name', 'Price']], (xml) =>
+    xml.replace('</sheetData>', '<row r="2"><c r="A2"><v>7</v></c><c r="B2" t="e"><v>#REF!</v></c></row></sheetData>'),
+  );
+  assert.deepEqual(await readCells('goods', workbook), [['7', '#REF!']]);
+});
+
 test('of several sheets, the one with the expected columns is read', async () => {
   const workbook = await buildWorkbook([
     {

@@ -7,6 +7,7 @@ const MAX_CELL_COUNT = 10_000_000;
 const STEP_BYTES = 16 * 1024;
 const WORKBOOK_PART = /\.(?:xml|rels)$/;
 const POSITION_ATTRIBUTE = /\sr\s*=\s*["']([A-Z]*)(\d+)["']/g;
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g;
 
 /** Counts the bytes that really come out, because the sizes that an archive declares may be wrong. */
 function inflateParts(bytes) {
@@ -45,10 +46,16 @@ function countSpannedCells(part) {
   return rowCount * columnCount;
 }
 
+/** The reader takes a cell such as #REF! for a blank, which would import a balance as zero. As text it is refused. */
+function convertErrorCellsToText(part) {
+  return Buffer.from(part.toString('latin1').replace(ERROR_CELL_TYPE, '$1str'), 'latin1');
+}
+
 /** Expands an xlsx file within the limits, and returns an uncompressed copy that holds only what was checked. */
 export function expandWorkbook(bytes) {
   const parts = inflateParts(bytes);
   const cellCount = Object.values(parts).reduce((total, part) => total + countSpannedCells(part), 0);
   if (cellCount > MAX_CELL_COUNT) throw createExpansionError(`${cellCount} cells`);
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  const convertedParts = Object.entries(parts).map(([name, part]) => [name, convertErrorCellsToText(part)]);
+  return Buffer.from(zipSync(Object.fromEntries(convertedParts), { level: 0 }).buffer);
 }
