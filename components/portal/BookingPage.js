@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { usePolling } from '../../hooks/portal/usePolling';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { spacing } from '../../lib/design/tokens';
 import { combineResources } from '../../lib/resourceState';
@@ -45,7 +44,6 @@ export function BookingPage() {
     freeTables: useServerQuery('listFreeTables', { chainId }),
     schedule: useServerQuery('getOwnBookings', { chainId }),
   });
-  usePolling(resource.retry);
   return (
     <ScrollView contentContainerStyle={CONTENT_STYLE} refreshControl={<PullToRefresh onRefresh={resource.retry} />}>
       <ResourceView resource={resource}>

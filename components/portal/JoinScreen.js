@@ -8,8 +8,8 @@ import { useAccount } from '../../providers/AccountProvider';
 import { useMembership } from '../../providers/MembershipContext';
 import { FormBody } from '../form/FormBody';
 import { TextField } from '../form/TextField';
+import { SignOutButton } from '../auth/SignOutButton';
 import { Button } from '../ui/Button';
-import { SignOutButton } from './SignOutButton';
 import { StoreField } from './StoreField';
 import { WelcomeLayout } from './WelcomeLayout';
 
@@ -51,7 +51,7 @@ export function JoinScreen() {
     <WelcomeLayout title={hall.name} message={t(`portal.join.steps.${step}`, { phone })}>
       {step === 'newMember' && <JoinForm />}
       {step === 'cardFound' && <Button label={t('portal.join.openCard')} onPress={() => linkOwnCard({ chainId })} />}
-      <SignOutButton />
+      <SignOutButton variant="link" />
     </WelcomeLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePolling } from '../../hooks/portal/usePolling';
+import { useServerQueryPolling } from '../../hooks/portal/useServerQueryPolling';
 import { sizes } from '../../lib/design/tokens';
 import { goBack } from '../../lib/navigation';
 import { saveLastHallId } from '../../lib/portal/lastHall';
@@ -24,13 +24,13 @@ const PAGES = {
 
 export function MemberHomeScreen() {
   const { t } = useTranslation();
-  const { chainId, hall, member, reload } = useMembership();
+  const { chainId, hall, member } = useMembership();
   const [pageName, setPageName] = useState('card');
   const [OpenSheet, setOpenSheet] = useState(null);
   const { Page, ActionSheet, icon } = PAGES[pageName];
   const openSheet = (Sheet) => setOpenSheet(() => Sheet);
 
-  usePolling(reload);
+  useServerQueryPolling();
   useEffect(() => {
     saveLastHallId(chainId).catch((error) => console.warn('last hall was not stored', error));
   }, [chainId]);

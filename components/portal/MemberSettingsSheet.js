@@ -5,10 +5,10 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../providers/MembershipContext';
 import { RemovePinSheet } from '../members/RemovePinSheet';
 import { SetPinSheet } from '../members/SetPinSheet';
+import { SignOutButton } from '../auth/SignOutButton';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { SignOutButton } from './SignOutButton';
 
 export function MemberSettingsSheet({ onClose }) {
   const { t, formatInstantDate } = useFormat();

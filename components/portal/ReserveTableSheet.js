@@ -10,7 +10,6 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { TimeField } from '../form/TimeField';
-import { Grid } from '../ui/Grid';
 import { StoreField } from './StoreField';
 
 export function ReserveTableSheet({ onClose }) {
@@ -44,15 +43,8 @@ export function ReserveTableSheet({ onClose }) {
       onClose={onClose}
     >
       <StoreField />
-      <Grid>
-        <DateField
-          name="date"
-          label={t('common.date')}
-          minDate={today}
-          maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT)}
-        />
-        <TimeField name="time" label={t('portal.reserve.time')} />
-      </Grid>
+      <DateField name="date" label={t('common.date')} minDate={today} maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT)} />
+      <TimeField name="time" label={t('portal.reserve.time')} />
       <ChoiceField
         name="minutes"
         label={t('portal.reserve.duration')}

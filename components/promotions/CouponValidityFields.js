@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useFormField';
 import { DateField } from '../form/DateField';
-import { Grid } from '../ui/Grid';
 
 export function CouponValidityFields() {
   const { t } = useTranslation();
   return (
-    <Grid>
+    <>
       <DateField name="validFrom" label={t('promotions.coupons.validFrom')} />
       <DateField name="validTo" label={t('promotions.coupons.validTo')} minDate={useFormField('validFrom').value} />
-    </Grid>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import { DEMO_MEMBERS } from '../demo/demoMembers.js';
 import { getMemberPhonePath } from '../../server/members/writeNewMember.js';
+import { DEMO_MEMBERS } from '../demo/demoMembers.js';
 
 async function getMemberRoute({ documents }) {
   return `/member/${(await documents.get(getMemberPhonePath(DEMO_MEMBERS[0].phone))).memberId}`;

@@ -7,7 +7,7 @@ const route = getHallRoute(DEMO_CHAIN_ID);
 
 /** The scene that follows signing in as a demo member, opening `pageName` and pressing `buttonName`. */
 function defineMemberScene(name, pageName, buttonName) {
-  async function prepare(page, demo) {
+  async function prepareScene(page, demo) {
     await signInByPhone(page, demo, DEMO_MEMBERS[0].phone);
     const linkButton = page.getByRole('button', { name: 'Open my card' });
     const pageControl = page.getByRole('radio', { name: pageName });
@@ -16,7 +16,7 @@ function defineMemberScene(name, pageName, buttonName) {
     await pageControl.click();
     if (buttonName) await page.getByRole('button', { name: buttonName }).click();
   }
-  return { name: `portal-${name}`, route, prepare };
+  return { name: `portal-${name}`, route, prepare: prepareScene };
 }
 
 export const scenes = [

@@ -19,10 +19,10 @@ export function usePublicHall(chainId) {
     };
   }, [api, chainId, attemptCount]);
 
-  function retry() {
+  function reloadHall() {
     setOutcome({});
     setAttemptCount((count) => count + 1);
   }
 
-  return { data: outcome.data, error: outcome.error ?? null, isStale: false, updatedAt: null, retry };
+  return { data: outcome.data, error: outcome.error ?? null, isStale: false, updatedAt: null, retry: reloadHall };
 }

@@ -10,7 +10,3 @@ export function loadLastHallId() {
 export function saveLastHallId(chainId) {
   return AsyncStorage.setItem(STORAGE_KEY, chainId);
 }
-
-export function clearLastHallId() {
-  return AsyncStorage.removeItem(STORAGE_KEY);
-}
