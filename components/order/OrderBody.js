@@ -35,6 +35,7 @@ export function OrderBody({ session, totals, isPane, searchInputRef, onAddGoods 
   const matches = useGoodsSearch(goods, searchText);
   const isSearching = searchText.trim() !== '';
 
+  const categoryIds = new Set(categories.map(({ id }) => id));
   const groups = [
     { value: 'popular', label: t('order.popular'), items: popularGoods },
     ...categories.map(({ id, name }) => ({
@@ -42,7 +43,11 @@ export function OrderBody({ session, totals, isPane, searchInputRef, onAddGoods 
       label: name,
       items: goods.filter(({ categoryId }) => categoryId === id),
     })),
-    { value: 'all', label: t('common.all'), items: goods.length > popularGoods.length ? goods : [] },
+    {
+      value: 'other',
+      label: t('builtInCategories.other'),
+      items: goods.filter(({ categoryId }) => !categoryIds.has(categoryId)),
+    },
     { value: 'coach', label: t('order.options.coach'), items: session.tableId && !session.heldAt ? coaches : [] },
   ].filter(({ value, items }) => value === 'popular' || items.length > 0);
   const group = groups.find(({ value }) => value === chosenGroup) ?? groups[0];

@@ -49,7 +49,8 @@ function ClosedOrder() {
     <Screen header={<ScreenHeader title={t('order.title')} />}>
       <SyncBanner />
       <EmptyState
-        icon="check-circle"
+        icon="file-text"
+        tone="neutral"
         title={t('order.closed')}
         message={t('order.closedHint')}
         action={{ label: t('order.backToTables'), onPress: () => router.dismissTo('/tables') }}

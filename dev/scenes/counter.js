@@ -2,15 +2,15 @@ import { createSampleChain } from '../server/createSampleChain.js';
 
 const CACHE_WARM_UP_MS = 1500;
 
-function press(page, name) {
+function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
 function defineScene(name, buttonNames, options) {
-  async function prepare(page) {
-    for (const buttonName of buttonNames) await press(page, buttonName);
+  async function pressButtons(page) {
+    for (const buttonName of buttonNames) await pressButton(page, buttonName);
   }
-  return { name: `counter-${name}`, login: 'manager', route: '/tables', prepare, ...options };
+  return { name: `counter-${name}`, login: 'manager', route: '/tables', prepare: pressButtons, ...options };
 }
 
 async function setOffline(page, isOffline) {
@@ -23,7 +23,7 @@ async function setOffline(page, isOffline) {
 async function workOffline(page) {
   await page.waitForTimeout(CACHE_WARM_UP_MS);
   await setOffline(page, true);
-  for (const name of [/^T3,/, 'Start', /^T3, In use/, /^Add Cola/, /^Add Water/, 'Back']) await press(page, name);
+  for (const name of [/^T3,/, 'Start', /^T3, In use/, /^Add Cola/, /^Add Water/, 'Back']) await pressButton(page, name);
 }
 
 async function loginToEmptyChain({ services }) {
@@ -38,12 +38,12 @@ async function loseTable(page, { staff, stores, documents, services, clock }) {
   );
   await page.waitForTimeout(CACHE_WARM_UP_MS);
   await setOffline(page, true);
-  for (const name of [/^T7,/, 'Start', /^T7, In use/, /^Add Cola/, /^Add Water/, 'Back']) await press(page, name);
+  for (const name of [/^T7,/, 'Start', /^T7, In use/, /^Add Cola/, /^Add Water/, 'Back']) await pressButton(page, name);
   const sessionId = services.generateId();
   clock.setTime(Date.now());
   await staff.cashier.execute('openSession', { storeId, sessionId, tableId: table.id });
   await setOffline(page, false);
-  await press(page, /3 changes need your attention/);
+  await pressButton(page, /3 changes need your attention/);
   await staff.cashier.execute('voidSession', { storeId, sessionId });
 }
 
@@ -62,7 +62,7 @@ export const scenes = [
   defineScene('order-coaches', [/^T2,/, /^Coach$/]),
   defineScene('order-search', [], {
     async prepare(page) {
-      await press(page, /^T2,/);
+      await pressButton(page, /^T2,/);
       await page.getByRole('textbox', { name: 'Search goods' }).fill('peanut');
     },
   }),
@@ -73,7 +73,7 @@ export const scenes = [
   defineScene('sync-waiting', [], {
     async prepare(page) {
       await workOffline(page);
-      await press(page, /changes will sync/);
+      await pressButton(page, /changes will sync/);
     },
   }),
   defineScene('sync-refused', [], { prepare: loseTable }),
