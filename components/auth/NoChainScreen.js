@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIdentifier } from '../../domain/accounts/identifier.js';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useAccount } from '../../providers/AccountProvider';
 import { MemberEntryButton } from '../portal/MemberEntryButton';
 import { Button } from '../ui/Button';
@@ -14,11 +15,16 @@ export function NoChainScreen() {
   const { t } = useTranslation();
   const { account, runtime, signOut } = useAccount();
   const { api } = runtime;
+  const { showError } = useFeedback();
 
   // A chain that was created just before the app closed is missing from the token until this runs.
   useEffect(() => {
-    api.refreshClaims().catch((error) => console.warn('claims were not refreshed', error));
-  }, [api]);
+    let isMounted = true;
+    api.refreshClaims().catch((error) => isMounted && showError(error));
+    return () => {
+      isMounted = false;
+    };
+  }, [api, showError]);
 
   return (
     <WelcomeScreen

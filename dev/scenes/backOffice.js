@@ -14,7 +14,7 @@ export const scenes = [
     route: inviteCashier,
     prepare: (page) => pressButton(page, /^Zhao Min/),
   },
-  { name: 'staff-invite', login: 'manager', route: '/staff/invite', prepare: (page) => pressButton(page, 'Cashier') },
+  { name: 'staff-invite', login: 'manager', route: '/staff/invite', prepare: (page) => pressButton(page, /^Cashier$/) },
   {
     name: 'staff-invite-error',
     login: 'manager',

@@ -1,3 +1,6 @@
+import { BILL_LIST_ACCESS } from '../../domain/checkout/billAccess.js';
+import { CASH_ACCESS } from '../../domain/closing/schemas.js';
+import { IMPORT_ACCESS } from '../../domain/imports/importKinds.js';
 import { ACCESS } from '../../domain/permissions.js';
 
 // Each link's title and subtitle are `me.links.<name>` in the locale files.
@@ -7,8 +10,8 @@ export const STORE_LINKS = [
   { name: 'dailyClose', route: '/daily-close', access: 'day.close', icon: 'moon', tone: 'held' },
   { name: 'platformOrders', route: '/platform-orders', access: 'voucher.manage', icon: 'shopping-bag', tone: 'info' },
   { name: 'insights', route: '/insights', access: 'insight.view', icon: 'zap', tone: 'accent' },
-  { name: 'cashShift', route: '/cash-shift', access: ['table.settle', 'day.close'], icon: 'inbox', tone: 'accent' },
-  { name: 'bills', route: '/bills', access: 'table.settle', icon: 'file-text', tone: 'info' },
+  { name: 'cashShift', route: '/cash-shift', access: CASH_ACCESS, icon: 'inbox', tone: 'accent' },
+  { name: 'bills', route: '/bills', access: BILL_LIST_ACCESS, icon: 'file-text', tone: 'info' },
   { name: 'heldOrders', route: '/held-orders', access: 'table.operate', icon: 'bookmark', tone: 'held' },
   { name: 'bookings', route: '/bookings', access: 'booking.manage', icon: 'calendar', tone: 'warning' },
   { name: 'reports', route: '/reports', access: 'report.view', icon: 'bar-chart-2', tone: 'info' },
@@ -28,7 +31,7 @@ export const BACK_OFFICE_LINKS = [
   { name: 'tableSetup', route: '/table-setup', access: 'store.manage', icon: 'grid' },
   { name: 'business', route: '/business', access: ACCESS.owner, icon: 'briefcase' },
   { name: 'tiers', route: '/tiers', access: ACCESS.owner, icon: 'award' },
-  { name: 'imports', route: '/imports', access: ['stock.manage', 'member.adjust', 'voucher.manage'], icon: 'upload' },
+  { name: 'imports', route: '/imports', access: IMPORT_ACCESS, icon: 'upload' },
   { name: 'auditLog', route: '/audit-log', access: ACCESS.owner, icon: 'list' },
   { name: 'dataExport', route: '/data-export', access: ACCESS.owner, icon: 'download' },
   { name: 'sync', route: '/sync', access: 'table.operate', icon: 'refresh-cw' },

@@ -38,7 +38,7 @@ test('a change to the role reaches the signed-in device at once', async () => {
   await screen.findByRole('tab', { name: 'Tables' });
   await chain.owner.execute('saveRole', { roleId: 'cashier', permissions: ['report.view'] });
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Tables' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Tables' })).not.toBeOnTheScreen());
 });
 
 test('a deactivated cashier is shut out at once', async () => {

@@ -49,8 +49,8 @@ test('the audit log narrows to one action', async () => {
   await screen.findByRole('button', { name: /^Set up the chain/ });
   await pressButton('Action');
   await typeInto('Search', 'added a store');
-  await pressButton('Added a store');
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Set up the chain/ })).toBeNull());
+  fireEvent.press(await screen.findByLabelText('Added a store'));
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Set up the chain/ })).not.toBeOnTheScreen());
   expect(await screen.findByRole('button', { name: /^Added a store, Old Town/ })).toBeOnTheScreen();
 });
 
