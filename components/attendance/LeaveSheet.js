@@ -10,7 +10,6 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
-import { Grid } from '../ui/Grid';
 
 export function LeaveSheet({ onClose }) {
   const format = useFormat();
@@ -36,15 +35,13 @@ export function LeaveSheet({ onClose }) {
       submitLabel={t('attendance.sendRequest')}
       onClose={onClose}
     >
-      <Grid gap="sm">
-        <DateField name="startDate" label={t('attendance.firstDay')} {...getLeaveStartBounds(today)} />
-        <DateField
-          name="endDate"
-          label={t('attendance.lastDay')}
-          placeholder={t('attendance.sameDay')}
-          minDate={startDate}
-        />
-      </Grid>
+      <DateField name="startDate" label={t('attendance.firstDay')} {...getLeaveStartBounds(today)} />
+      <DateField
+        name="endDate"
+        label={t('attendance.lastDay')}
+        placeholder={t('attendance.sameDay')}
+        minDate={startDate}
+      />
       <ChoiceField
         name="isPaid"
         label={t('attendance.leaveKind')}
