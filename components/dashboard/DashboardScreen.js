@@ -56,11 +56,11 @@ export function DashboardScreen() {
   return (
     <Screen isTab header={<TabHeader title={t('tabs.dashboard')} allowsAllStores />} onRefresh={resource.retry}>
       <SetupChecklist />
+      {scope.stores.length === 1 && <UnclosedDayBanner />}
       <PeriodChips presets={LIVE_PRESETS} period={period} onChange={setPeriod} />
       <ResourceView resource={resource} showsAge={false}>
         {renderDashboard}
       </ResourceView>
-      <UnclosedDayBanner />
       <DashboardLinks />
     </Screen>
   );
