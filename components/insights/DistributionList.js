@@ -3,10 +3,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { useStaff } from '../../providers/StaffContext';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { ResourceView } from '../ui/ResourceView';
-import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
+import { ValueRow } from '../ui/ValueRow';
 
 /** The selected store's applied revenue splits and tax provisions. Shows nothing until there is one. */
 export function DistributionList() {
@@ -18,19 +19,20 @@ export function DistributionList() {
     <>
       <SectionHeader title={t('insights.distributions', { store: store.name })} />
       <ResourceView resource={resource} showsAge={false}>
-        {(distributions) => (
-          <RowGroup>
-            {distributions.map(({ id, kind, month, amount, parts }) => (
+        {(distributions) =>
+          distributions.map(({ id, kind, month, amount, parts }) => (
+            <Card key={id} gap="xxs">
               <ListRow
-                key={id}
                 icon={kind === 'tax_note' ? 'file-text' : 'pie-chart'}
                 title={t(`insights.distribution.${kind}`, { month: formatMonth(month) })}
-                subtitle={parts.map((part) => `${part.name} ${formatMoney(part.amount)}`).join(' · ')}
                 value={formatMoney(amount)}
               />
-            ))}
-          </RowGroup>
-        )}
+              {parts.map((part, index) => (
+                <ValueRow key={index} label={part.name} value={formatMoney(part.amount)} />
+              ))}
+            </Card>
+          ))
+        }
       </ResourceView>
       {resource.hasMore && <Button variant="link" label={t('insights.showEarlier')} onPress={resource.loadMore} />}
     </>
