@@ -48,7 +48,7 @@ export function ReportRow({ type, row, showsStore, onPress }) {
       title={getRowTitle(row, type, t)}
       subtitle={joinParts([
         !UNLABELLED_KINDS.includes(row.kind) && getColumnText(row, 'kind', t),
-        `${format.formatDate(row.businessDate)} ${row.time}`,
+        `${format.formatDate(row.date)} ${row.time}`,
         showsStore ? row.storeName : row.staffName,
       ])}
       value={isCardChange ? format.formatSignedMoney(row.amount) : format.formatMoney(row.amount)}

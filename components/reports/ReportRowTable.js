@@ -25,9 +25,9 @@ export function ReportRowTable({ type, resource, showsStore, empty, onPressRow }
 
   const columns = [
     {
-      title: t('reports.columns.businessDate'),
+      title: t('reports.columns.time'),
       getValue: (row) => row.at,
-      format: (_, row) => `${formatDate(row.businessDate, 'long')} ${row.time}`,
+      format: (_, row) => `${formatDate(row.date, 'long')} ${row.time}`,
     },
     ...[...(showsStore ? ['storeName'] : []), 'kind', ...REPORTS[type].columns].map(buildColumn),
   ];

@@ -1,10 +1,10 @@
 // Text shared by the report screens and the exported file. `translate(key)` returns the text of a locale key.
+import { PAYMENT_METHODS } from '../sessions/payments.js';
 import { BUILT_IN_CATEGORY } from '../sessions/sessionTotals.js';
 import { getFigures } from './figures.js';
 import { BONUS_CATEGORY_ID } from './reportGroups.js';
 import { REPORTS } from './reportTypes.js';
 
-const PAYMENT_METHODS = ['cash', 'mobile', 'member_card', 'voucher'];
 const ROW_KINDS = [
   'settle',
   'reversal',
@@ -39,7 +39,7 @@ export function getGroupName(grouping, { id, name }, translate) {
 export function getColumnText(row, column, translate) {
   if (column === 'kind') return translate(`reports.kinds.${row.kind}`);
   if (column !== 'methods') return row[column] ?? '';
-  const methodNames = row.methods.map((method) => translate(`paymentMethods.${method}`));
+  const methodNames = row.methods.map((method) => translate(`reports.methods.${method}`));
   return methodNames.join(row.kind === 'correction' ? ' → ' : ' + ');
 }
 
@@ -53,7 +53,7 @@ export function listExportLabelKeys(type) {
     ...groupings.map((grouping) => `reports.groupings.${grouping}`),
     ...[...LEADING_COLUMNS, ...columns].map((column) => `reports.columns.${column}`),
     ...ROW_KINDS.map((kind) => `reports.kinds.${kind}`),
-    ...PAYMENT_METHODS.map((method) => `paymentMethods.${method}`),
+    ...PAYMENT_METHODS.flatMap((method) => [`paymentMethods.${method}`, `reports.methods.${method}`]),
     ...Object.keys(BUILT_IN_CATEGORY).map((id) => `builtInCategories.${id}`),
   ];
 }

@@ -40,11 +40,13 @@ function getCardChangeFields({ type, byUserName, balanceAfter }) {
 /** One row of a report's list, from a ledger entry or card change. `amount` is its part of the report's metric. */
 export function toReportRow(record, { type, store }) {
   const { id, businessDate, at, sessionId, memberId, memberName, amount } = record;
+  const { date, time } = getWallClock({ timestampMs: at, timezone: store.timezone });
   return {
     id,
     businessDate,
     at,
-    time: getWallClock({ timestampMs: at, timezone: store.timezone }).time,
+    date,
+    time,
     storeId: store.id,
     storeName: store.name,
     sessionId,

@@ -33,9 +33,12 @@ function averageCents(values) {
   return Math.round(knownValues.reduce((total, cents) => total + cents, 0) / knownValues.length);
 }
 
+// Dates left over join the last week: alone, a day or two would show their weekdays rather than the trend.
 function averageByWeek(points) {
-  return Array.from({ length: Math.ceil(points.length / DAYS_PER_WEEK) }, (_, index) => {
-    const weekPoints = points.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK);
+  const weekCount = Math.floor(points.length / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_, index) => {
+    const endIndex = index === weekCount - 1 ? points.length : (index + 1) * DAYS_PER_WEEK;
+    const weekPoints = points.slice(index * DAYS_PER_WEEK, endIndex);
     return {
       key: weekPoints[0].key,
       cents: averageCents(weekPoints.map((point) => point.cents)),

@@ -83,9 +83,9 @@ test('a range of up to 13 months reads at most 32 documents', () => {
   });
 });
 
-test("a long range shows each week's daily average, so a short last week does not dip", () => {
+test("a long range shows each week's daily average, with the dates left over in the last week", () => {
   const range = { startDate: '2026-01-01', endDate: '2026-04-09' };
-  const { unit, points } = buildDayTrend({ centsByDate: { '2026-01-01': 700, '2026-04-09': 100 }, range });
+  const { unit, points } = buildDayTrend({ centsByDate: { '2026-01-01': 700, '2026-04-09': 800 }, range });
   assert.deepEqual([unit, points[0].cents, points.at(-1).cents], ['week', 100, 100]);
 });
 

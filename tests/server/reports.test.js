@@ -70,6 +70,13 @@ test("today is each store's own business date", async () => {
   );
 });
 
+test('a row after midnight has its calendar date beside the business date that it counts on', async () => {
+  const chain = await createTestChain({ startTime: Date.parse('2027-01-09T01:30:00+08:00') });
+  await sellGoods(chain, '10');
+  const [{ businessDate, date, time }] = (await queryReport(chain, 'listReportRows')).items;
+  assert.deepEqual([businessDate, date, time], [TEST_DATE, '2027-01-09', '01:30']);
+});
+
 test('groups carry the names of their staff member and store', async () => {
   const chain = await createTestChain();
   await sellGoods(chain, '10');
