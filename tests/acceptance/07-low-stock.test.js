@@ -20,7 +20,7 @@ test('selling 1 of 6 at warning level 5 shows the low-stock badge', async () => 
   await pressButton('Counter sale');
   await pressButton(/^Add Peanuts/);
   await pressButton('Settle ¥8.00');
-  await pressButton('Cash');
+  await pressButton('Mobile');
   await expectText('Paid');
   act(() => router.navigate('/stock'));
   expect(await screen.findByRole('button', { name: 'Peanuts, ¥8.00, 5 in stock, Low stock' })).toBeOnTheScreen();

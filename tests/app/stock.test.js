@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
@@ -91,8 +91,9 @@ test('goods are edited into a new category and keep their cost', async () => {
   await pressButton(/^Peanuts/);
   await pressButton('Edit goods');
   await pressButton('New category');
-  await typeInto('Name', 'Snacks');
-  await pressButton('Save');
+  const categoryInput = await screen.findByPlaceholderText('Drinks');
+  fireEvent.changeText(categoryInput, 'Snacks');
+  fireEvent(await screen.findByDisplayValue('Snacks'), 'submitEditing');
   await screen.findByRole('button', { name: 'Snacks', selected: true });
   await pressButton('Save');
   await expectText('Snacks · Riverside');
