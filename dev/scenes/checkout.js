@@ -1,6 +1,8 @@
 import { queryStoreTables } from '../../domain/queries/core.js';
 
-const press = (page, name) => page.getByRole('button', { name }).last().click();
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
 
 async function findByField(demo, path, field, value) {
   return (await demo.documents.list({ path })).find((document) => document[field] === value);
@@ -21,15 +23,15 @@ function createBillRoute(isMatch, search = '') {
 }
 
 async function enterSplit(page) {
-  await press(page, /^4$/);
-  await press(page, /^0$/);
+  await pressButton(page, /^4$/);
+  await pressButton(page, /^0$/);
   await page.getByLabel('Member card amount').fill('150');
 }
 
 function openMenuItem(menuName, itemName) {
   return async (page) => {
-    await press(page, menuName);
-    await press(page, itemName);
+    await pressButton(page, menuName);
+    await pressButton(page, itemName);
   };
 }
 
@@ -51,17 +53,17 @@ export const scenes = [
   defineSettleScene('-change', async (page) => {
     await page.getByLabel('Cash amount').fill('500');
     await page.getByLabel('Mobile payment amount').fill('50');
-    await press(page, /^Group-buy voucher/);
+    await pressButton(page, /^Group-buy voucher/);
     await page.getByLabel('Voucher code').fill('MT101');
-    await press(page, 'Use this code');
+    await pressButton(page, 'Use this code');
     await page.getByRole('button', { name: 'Remove voucher MT101' }).waitFor();
   }),
   defineSettleScene('-offline', (page) => page.context().setOffline(true)),
-  defineSettleScene('-menu', (page) => press(page, 'Coupons and discounts')),
+  defineSettleScene('-menu', (page) => pressButton(page, 'Coupons and discounts')),
   defineSettleScene('-discount', async (page) => {
     await openMenuItem('Coupons and discounts', /^Discount/)(page);
-    await press(page, '20%');
-    await press(page, 'Regular guest');
+    await pressButton(page, '20%');
+    await pressButton(page, 'Regular guest');
   }),
   defineSettleScene('-gift', openMenuItem('Coupons and discounts', /^Gift/)),
   defineSettleScene('-gone', undefined, { route: '/settle/unknown' }),
@@ -98,7 +100,7 @@ export const scenes = [
     login: 'manager',
     route: '/bills',
     width: 1280,
-    prepare: (page) => press(page, /^Table/),
+    prepare: (page) => pressButton(page, /^Table/),
   },
   {
     name: 'checkout-request',

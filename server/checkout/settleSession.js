@@ -8,6 +8,7 @@ import { hasAccess } from '../../domain/permissions.js';
 import { sumPayments, validatePayments } from '../../domain/sessions/payments.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
 import { getPostingDate, postLedgerEntry } from '../ledger/postLedgerEntry.js';
+import { loadTiers } from '../members/loadTiers.js';
 import { applyMemberSettlement } from '../members/memberSettlement.js';
 import { spendCoupon } from '../promotions/coupons.js';
 import { loadEditableSession } from '../sessions/loadEditableSession.js';
@@ -48,36 +49,40 @@ function assertPaymentsValid({ amountDue, payments, member }) {
   });
 }
 
-/** Validates the payments against the member's balance and charges the card. Null for a bill with no member. */
-async function settleMember(context, { session, amountDue, payments, pin, businessDate }) {
-  const member = session.memberId && (await context.documents.getRequired(`members/${session.memberId}`));
-  assertPaymentsValid({ amountDue, payments, member });
-  return applyMemberSettlement(context, { member, session, amountDue, payments, pin, businessDate });
-}
-
-/** Like Promise.all, but reports the first failure in array order, so that a refusal does not depend on timing. */
-async function awaitInOrder(promises) {
-  await Promise.allSettled(promises);
-  return Promise.all(promises);
+/** `{ member, tiers }`; `member` is null for a bill without one. */
+async function loadMemberRecords(context, { memberId }) {
+  if (!memberId) return { member: null, tiers: [] };
+  const [member, tiers] = await Promise.all([context.documents.getRequired(`members/${memberId}`), loadTiers(context)]);
+  return { member, tiers };
 }
 
 async function handleSettleSession(context, input) {
   const { now, user } = context;
-  const [previous, postingDate, receiptNumber] = await Promise.all([
-    loadEditableSession(context, input.sessionId),
+  const previous = await loadEditableSession(context, input.sessionId);
+  const [postingDate, receiptNumber, { member, tiers }] = await Promise.all([
     getPostingDate(context),
-    reserveReceiptNumber(context, input.sessionId),
+    reserveReceiptNumber(context, previous.id),
+    loadMemberRecords(context, previous),
   ]);
   // A reversed bill is settled again on its own date.
   const businessDate = previous.businessDate ?? postingDate;
 
   const session = endSession(previous, resolveBillingEnd(previous, { endedAt: input.endedAt, now }));
   const amountDue = priceSession(context, session, input.expectedAmountDue);
-  const [memberSettlement, payments] = await awaitInOrder([
-    settleMember(context, { session, amountDue, payments: input.payments, pin: input.pin, businessDate }),
+  assertPaymentsValid({ amountDue, payments: input.payments, member });
+  const [payments] = await Promise.all([
     redeemVouchers(context, { session, payments: input.payments }),
     spendCoupon(context, session),
   ]);
+  const memberSettlement = await applyMemberSettlement(context, {
+    member,
+    tiers,
+    session,
+    amountDue,
+    payments,
+    pin: input.pin,
+    businessDate,
+  });
 
   const settledSession = buildSettledSession(session, {
     receiptNumber,
@@ -100,4 +105,9 @@ async function handleSettleSession(context, input) {
   return { sessionId: session.id, receiptNumber, amountDue, businessDate, change: settledSession.receipt.change };
 }
 
-export const settleSession = { access: 'table.settle', schema: settleSessionSchema, handler: handleSettleSession };
+export const settleSession = {
+  access: 'table.settle',
+  schema: settleSessionSchema,
+  listPrefetchPaths: ({ sessionId }) => [`sessions/${sessionId}`],
+  handler: handleSettleSession,
+};

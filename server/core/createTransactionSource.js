@@ -1,10 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
 /**
- * The reads of one transaction, sent one request at a time; reads by id that start together share one request.
- * If requests overlapped, an aborted transaction could fail one of them with an error that the SDK does not retry.
+ * The reads of one transaction, sent one request at a time. Reads by id that start together share one request, and a
+ * document is read once. If requests overlapped, an aborted transaction could fail one of them with an error that the
+ * SDK does not retry.
  */
 export function createTransactionSource(transaction) {
+  const snapshotsByPath = new Map();
   let lastRead = Promise.resolve();
   let openBatch = null;
 
@@ -23,13 +25,19 @@ export function createTransactionSource(transaction) {
     return { references, snapshots };
   }
 
+  async function readInBatch(reference) {
+    openBatch ??= createBatch();
+    const index = openBatch.references.push(reference) - 1;
+    return (await openBatch.snapshots)[index];
+  }
+
+  function getSnapshot(reference) {
+    if (!snapshotsByPath.has(reference.path)) snapshotsByPath.set(reference.path, readInBatch(reference));
+    return snapshotsByPath.get(reference.path);
+  }
+
   return {
-    async getAll(...references) {
-      openBatch ??= createBatch();
-      const startIndex = openBatch.references.length;
-      openBatch.references.push(...references);
-      return (await openBatch.snapshots).slice(startIndex, startIndex + references.length);
-    },
+    getAll: (...references) => Promise.all(references.map(getSnapshot)),
     get: (query) => enqueueRead(() => transaction.get(query)),
   };
 }

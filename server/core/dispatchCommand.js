@@ -37,9 +37,10 @@ async function runOnce(baseContext, request, documents) {
   const { auth, requestId, now } = baseContext;
   const resultPath = `commandResults/${requestId}`;
   const requestHash = hashRequest(auth.uid, commandName, input);
-  const [stored, ...authorizationDocuments] = await documents.getAll([
-    resultPath,
-    ...listAuthorizationPaths(definition, auth, input),
+  const [stored, authorizationDocuments] = await Promise.all([
+    documents.get(resultPath),
+    documents.getAll(listAuthorizationPaths(definition, auth, input)),
+    documents.getAll(definition.listPrefetchPaths?.(input) ?? []),
   ]);
   if (stored) {
     if (stored.requestHash !== requestHash) {
@@ -69,6 +70,7 @@ async function runOnce(baseContext, request, documents) {
 /**
  * Runs a command exactly once per `requestId`. A definition is `{ access, schema, handler }`, optionally with:
  * - `complete(context, input, result)`: idempotent work that runs after the commit and again on each replay.
+ * - `listPrefetchPaths(input)`: documents that the handler will read, fetched in the transaction's first round trip.
  * - `maxBytes` and `getAuditInput(input)`: for large inputs.
  * `context.afterCommit(followUp)` is for work that may fail without failing the command, such as a notification.
  */

@@ -34,7 +34,7 @@ test('30 minutes at 60.00 an hour with a 5-minute pause is a table fee of 25.00'
   // The clock keeps running, so it is set to the start of the 30th minute, which is the 25th of play.
   await chain.clock.setTime(startedAt + pausedMs + 24 * MINUTE_MS + 1000);
   await pressButton('Settle ¥25.00');
-  await pressButton('Cash');
+  await pressButton('Mobile');
 
   await expectText('Paid');
   await expectText('25 min × ¥60.00 / h = ¥25.00');

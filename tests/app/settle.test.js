@@ -39,9 +39,9 @@ test('a line added on another device must be confirmed before the bill can be pa
   const { chain, sessionId } = await renderSettleScreen({ price: '60' });
   await addGoods(chain, sessionId, { name: 'Beer', price: '8' });
   await expectText(/The bill changed from ¥60.00 to ¥68.00/);
-  expect(screen.queryByRole('button', { name: 'Cash' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Mobile' })).toBeNull();
   await pressButton('Confirm ¥68.00');
-  await pressButton('Cash');
+  await pressButton('Mobile');
   await expectText('Paid');
 });
 
@@ -82,7 +82,7 @@ test('a settlement with an unknown outcome resolves to its receipt after a resta
   }
   const serviceOverrides = { callFunction: callLosingSettleReplies };
   const app = await renderApp({ chain, actor: chain.cashier, route: `/settle/${sessionId}`, serviceOverrides });
-  await pressButton('Cash');
+  await pressButton('Mobile');
   await expectText('Checking the payment');
 
   await app.restart({ serviceOverrides: {} });

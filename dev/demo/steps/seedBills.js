@@ -27,11 +27,11 @@ const TODAY_BILLS = [
 /** Runs commands on one bill of `store`, each at a given instant. */
 function createBillRunner({ services }, store) {
   const sessionId = services.generateId();
-  function execute(actor, at, commandName, input) {
+  function executeAt(actor, at, commandName, input) {
     const timedActor = createActor({ ...services, clock: createFakeClock(at) }, actor.auth);
     return timedActor.execute(commandName, { storeId: store.id, sessionId, ...input });
   }
-  return { sessionId, execute };
+  return { sessionId, executeAt };
 }
 
 function buildPayments({ method, voucherCode }, amountDue) {
@@ -42,7 +42,7 @@ function buildPayments({ method, voucherCode }, amountDue) {
 
 async function settleBill(demo, { runner, cashier }, plan, endedAt) {
   const { amountDue } = calculateSessionTotals(await demo.documents.get(`sessions/${runner.sessionId}`), endedAt);
-  await runner.execute(cashier, endedAt, 'settleSession', {
+  await runner.executeAt(cashier, endedAt, 'settleSession', {
     endedAt,
     expectedAmountDue: amountDue,
     payments: buildPayments(plan, amountDue),
@@ -54,23 +54,23 @@ async function seedBill(demo, counter, plan) {
   const { cashier, manager, goodsIdsByName } = counter;
   const { tableId, memberId, startedAt, endedAt } = plan;
   const runner = createBillRunner(demo, counter.store);
-  await runner.execute(cashier, startedAt, 'openSession', { tableId, memberId });
+  await runner.executeAt(cashier, startedAt, 'openSession', { tableId, memberId });
   const orderedAt = Math.round((startedAt + endedAt) / 2);
   for (const [name, qty] of Object.entries(plan.goods)) {
     const goodsId = goodsIdsByName[name];
-    await runner.execute(cashier, orderedAt, 'addGoodsLine', { lineId: goodsId, goodsId, qty });
+    await runner.executeAt(cashier, orderedAt, 'addGoodsLine', { lineId: goodsId, goodsId, qty });
   }
   if (plan.giftName) {
     const gift = { lineId: goodsIdsByName[plan.giftName], qty: 1, reason: 'Birthday' };
-    await runner.execute(manager, orderedAt + 1, 'giftGoods', gift);
+    await runner.executeAt(manager, orderedAt + 1, 'giftGoods', gift);
   }
   if (plan.isWrittenOff) {
-    await runner.execute(manager, endedAt, 'writeOffSession', { reason: 'Left without paying' });
+    await runner.executeAt(manager, endedAt, 'writeOffSession', { reason: 'Left without paying' });
     return;
   }
   if (plan.isReversed) {
     await settleBill(demo, { runner, cashier }, { method: 'mobile' }, endedAt - 2);
-    await runner.execute(manager, endedAt - 1, 'reverseSettlement', { reason: 'Charged to the wrong guest' });
+    await runner.executeAt(manager, endedAt - 1, 'reverseSettlement', { reason: 'Charged to the wrong guest' });
   }
   await settleBill(demo, { runner, cashier }, plan, endedAt);
 }
@@ -111,10 +111,10 @@ async function seedDiscountRequest(demo, { store, cashier, goodsIdsByName }) {
   const runner = createBillRunner(demo, store);
   const at = demo.now - 6 * MINUTE_MS;
   const goodsId = goodsIdsByName['Maple pool cue'];
-  await runner.execute(cashier, at, 'createRetailSession');
-  await runner.execute(cashier, at + 1, 'addGoodsLine', { lineId: goodsId, goodsId, qty: 1 });
-  await runner.execute(cashier, at + 2, 'applyDiscount', { amount: '80', reason: 'Display cue with a scratch' });
-  await runner.execute(cashier, at + 3, 'holdSession');
+  await runner.executeAt(cashier, at, 'createRetailSession');
+  await runner.executeAt(cashier, at + 1, 'addGoodsLine', { lineId: goodsId, goodsId, qty: 1 });
+  await runner.executeAt(cashier, at + 2, 'applyDiscount', { amount: '80', reason: 'Display cue with a scratch' });
+  await runner.executeAt(cashier, at + 3, 'holdSession');
 }
 
 /** Some of yesterday's and today's bills in each store, through the real handlers. */
