@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../domain/time.js';
+import { createUserStorage } from '../../lib/sync/createUserStorage';
 import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 import { waitUntilQueueIsEmpty } from '../support/app/waitUntilQueueIsEmpty';
+import { createMember } from '../support/memberFixtures';
 import { addGoods, openTable } from '../support/sessionFixtures';
 
 async function openTablesTab(chain, options) {
@@ -129,4 +131,17 @@ test('a line on a table that another device opened is moved to that bill', async
   await waitFor(async () => {
     expect(await chain.documents.list({ path: 'sessions' })).toMatchObject([{ lines: [{ name: 'Cola', qty: 1 }] }]);
   });
+});
+
+test('a top-up that was in flight when the app was killed shows its outcome after the restart', async () => {
+  const chain = await createTestChain();
+  const input = { storeId: chain.storeId, memberId: await createMember(chain), amount: '200.00', method: 'cash' };
+  const command = { commandName: 'topUpMember', requestId: 'top-up', input, status: 'sending', sequence: 1 };
+  await createUserStorage(chain.cashier.id).commands.save(command.requestId, command);
+  await openTablesTab(chain);
+  await pressButton(/^A payment has been checked/);
+  await expectText('It went through, once.');
+  await pressButton('Got it');
+  await expectText('Nothing is waiting');
+  expect(await chain.documents.get(`members/${input.memberId}`)).toMatchObject({ balance: '200.00' });
 });
