@@ -18,7 +18,10 @@ function getSessionFields(session) {
  * Charges the card and credits points, tier spend and the visit. `member` is the member document, read in this
  * transaction, or null. Returns what `reverseMemberSettlement` needs to undo it, or null without a member.
  */
-export async function applyMemberSettlement(context, { member, session, amountDue, payments, pin, businessDate }) {
+export async function applyMemberSettlement(
+  context,
+  { member, tiers, session, amountDue, payments, pin, businessDate },
+) {
   if (!member) return null;
   const cardAmount = sumPayments(payments, 'member_card');
   const bonusSpent = calculateBonusSpent(member, cardAmount);
@@ -35,7 +38,7 @@ export async function applyMemberSettlement(context, { member, session, amountDu
   }
   const pointsEarned = calculatePointsEarned({ amountDue, payments });
   context.documents.update(`members/${member.id}`, {
-    ...getSpendFields(await loadTiers(context), sumAmounts([member.lifetimeSpend, amountDue])),
+    ...getSpendFields(tiers ?? (await loadTiers(context)), sumAmounts([member.lifetimeSpend, amountDue])),
     points: member.points + pointsEarned,
     visitCount: member.visitCount + 1,
     lastVisitAt: context.now,

@@ -1,4 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
+import { getStoreBalancesPath } from '../../domain/paths.js';
 import { ACCESS } from '../../domain/permissions.js';
 import {
   bookOwnMatchSchema,
@@ -7,19 +8,20 @@ import {
   hallSchema,
   reserveOwnTableSchema,
 } from '../../domain/portal/schemas.js';
-import { queryStores, queryStoreTables } from '../../domain/queries/core.js';
+import { queryStores } from '../../domain/queries/core.js';
 import { bookMatchSlot, cancelBookingRecord } from '../bookings/matchBookings.js';
 import { listMemberBookings, listOpenMatches } from '../bookings/memberViews.js';
 import { cancelReservationRecord, reserveTable } from '../bookings/reservations.js';
 
-async function countStoreTables({ documents }, storeId) {
-  const tables = (await documents.list(queryStoreTables({ storeId }))).filter((table) => table.active);
-  return { storeId, tableCount: tables.length, freeCount: tables.filter((table) => table.state === 'free').length };
-}
-
-async function handleListFreeTables(context) {
-  const stores = (await context.documents.list(queryStores())).filter((store) => store.active);
-  return { stores: await Promise.all(stores.map((store) => countStoreTables(context, store.id))) };
+async function handleListFreeTables({ documents }) {
+  const stores = (await documents.list(queryStores())).filter((store) => store.active);
+  const storeBalances = await documents.getAll(stores.map((store) => getStoreBalancesPath(store.id)));
+  return {
+    stores: stores.map((store, index) => {
+      const { tableCount = 0, occupiedTableCount = 0 } = storeBalances[index] ?? {};
+      return { storeId: store.id, tableCount, freeCount: tableCount - occupiedTableCount };
+    }),
+  };
 }
 
 async function handleGetOwnBookings(context) {

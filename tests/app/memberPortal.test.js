@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createUniquePhone, readLastCode } from '../support/accountFixtures.js';
+import { createTestChain } from '../support/app/createTestChain';
+import { expectText, pressButton, typeInto } from '../support/app/interactions';
+import { renderApp } from '../support/app/renderApp';
+import { createMember } from '../support/memberFixtures.js';
+
+async function openOwnCard() {
+  const chain = await createTestChain();
+  const phone = createUniquePhone();
+  const memberId = await createMember(chain, { phone, balance: '150' });
+  await renderApp({ chain, route: `/hall/${chain.chainId}` });
+  await typeInto('Phone number', phone);
+  await pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
+  await typeInto('Six-digit code', await readLastCode(chain, phone));
+  await pressButton('Continue');
+  await pressButton('Open my card');
+  return { chain, memberId };
+}
+
+test('a member signs in by phone code and sees their balance', async () => {
+  await openOwnCard();
+  await expectText('¥150.00 paid in · ¥0.00 bonus');
+});
+
+test('a member sets their card PIN', async () => {
+  const { chain, memberId } = await openOwnCard();
+  await pressButton('Card settings');
+  await pressButton(/^Set card PIN/);
+  await typeInto('New PIN', '4321');
+  await typeInto('New PIN again', '4321');
+  await pressButton('Save');
+  await expectText('PIN saved');
+  expect((await chain.documents.get(`members/${memberId}`)).hasPin).toBe(true);
+});
+
+test('a member reserves a table and cancels it', async () => {
+  await openOwnCard();
+  await pressButton('Book', 'radio');
+  await pressButton('Reserve a table');
+  await pressButton('Reserve');
+  await expectText('Fri 8 Jan 15:00 · Riverside');
+  await pressButton('Cancel');
+  await pressButton('Cancel booking');
+  await waitFor(() => expect(screen.queryByText('My bookings')).toBeNull());
+});
+
+test("the printed poster holds the hall's link", async () => {
+  const chain = await createTestChain();
+  const { services } = await renderApp({ chain, actor: chain.manager, route: '/member-link' });
+  await pressButton('Print poster');
+  const [{ html }] = services.documentService.printHtml.mock.lastCall;
+  expect(html).toContain(`https://baize.test/hall/${chain.chainId}`);
+});
