@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 import { useCommandForm } from './useForm';
 
-/** A `useCommandForm` in a sheet: after the command succeeds it shows `successMessage` and calls `onClose`. */
+/** A `useCommandForm` that, once its command succeeds, shows `successMessage` ("Saved" by default) and calls `onClose`. */
 export function useSheetForm({ successMessage, onClose, ...formOptions }) {
+  const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   return useCommandForm({
     ...formOptions,
     onSuccess() {
-      showSuccess(successMessage);
+      showSuccess(successMessage ?? t('common.saved'));
       onClose();
     },
   });

@@ -1,13 +1,13 @@
 import { voucherPayoutSchema } from '../../domain/vouchers/schemas.js';
 import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSaveForm } from '../../hooks/vouchers/useSaveForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 
 export function VoucherPayoutSheet({ voucher, onClose }) {
   const { t } = useFormat();
-  const form = useSaveForm({
+  const form = useSheetForm({
     commandName: 'recordVoucherPayout',
     movesMoney: true,
     schema: voucherPayoutSchema,
