@@ -19,7 +19,7 @@ export function AuditEntrySheet({ entry: { sessionId, storeId, input }, descript
     <Sheet title={action} subtitle={time} onClose={onClose}>
       <Card isSubtle>
         <ValueRow label={t('audit.by')} value={userName} />
-        <ValueRow label={t('common.store')} value={storeName} />
+        {storeName && <ValueRow label={t('common.store')} value={storeName} />}
         {facts.map(({ field, text }) => (
           <ValueRow key={field} label={t(`audit.fields.${field}`)} value={text} />
         ))}

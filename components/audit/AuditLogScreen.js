@@ -58,11 +58,12 @@ export function AuditLogScreen({ initialUserId = null }) {
   function renderEntry(entry) {
     const { action, userName, storeName, time, facts } = describeEntry(entry);
     const summary = facts.slice(0, SUMMARY_FACT_COUNT).map(({ field, text }) => (field === 'qty' ? `× ${text}` : text));
+    const byline = [userName, storeName].filter(Boolean).join(' · ');
     return (
       <ListRow
         leading={<Avatar name={userName} />}
         title={action}
-        subtitle={[summary.join(' · '), `${userName} · ${storeName}`].filter(Boolean).join('\n')}
+        subtitle={[byline, [...new Set(summary)].join(' · ')].filter(Boolean).join('\n')}
         trailing={
           <Text variant="meta" color="muted">
             {time}

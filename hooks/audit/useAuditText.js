@@ -4,12 +4,14 @@ import { useStaff } from '../../providers/StaffContext';
 import { useAssignmentText } from '../staff/useAssignmentText';
 import { useFormat } from '../useFormat';
 
-/** Returns a function that puts an audit entry into words. `staffUsers` names those who acted before they were staff. */
+/** Returns a function that puts an audit entry into words. `staffUsers` supplies the names of user ids. */
 export function useAuditText(staffUsers) {
   const { t, formatMoney, formatDate, formatMonth, formatDateTime } = useFormat();
   const { chainStores } = useStaff();
   const { getRoleName, getStoreNames } = useAssignmentText();
+  const getStaffName = (userId) => staffUsers.find(({ id }) => id === userId)?.name;
   const formatters = {
+    staff: getStaffName,
     text: String,
     money: formatMoney,
     date: (date) => formatDate(date, 'long'),
@@ -26,8 +28,8 @@ export function useAuditText(staffUsers) {
     const store = chainStores.find(({ id }) => id === entry.storeId);
     return {
       action: t([`commands.${entry.commandName}`, 'audit.otherAction']),
-      userName: entry.userName ?? staffUsers.find(({ id }) => id === entry.userId)?.name ?? t('audit.member'),
-      storeName: store?.name ?? t('audit.wholeChain'),
+      userName: entry.userName ?? getStaffName(entry.userId) ?? t('audit.member'),
+      storeName: store?.name,
       time: formatDateTime(entry.at, store?.timezone),
       facts: listAuditFacts(entry, formatters),
     };

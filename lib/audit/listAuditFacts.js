@@ -1,6 +1,8 @@
-// The recorded fields that make sense to a reader, in display order, each with the way to show it. Ids are left out.
+// The recorded fields that make sense to a reader, in display order, each with the way to show it.
 const FIELD_FORMATS = {
   tableLabel: 'text',
+  userId: 'staff',
+  coachId: 'staff',
   memberName: 'text',
   subject: 'text',
   name: 'text',
@@ -39,5 +41,6 @@ export function listAuditFacts({ input, details }, formatters) {
   const values = { ...input, ...details };
   return Object.entries(FIELD_FORMATS)
     .filter(([field]) => isPresent(values[field]))
-    .map(([field, format]) => ({ field, text: formatters[format](values[field]) }));
+    .map(([field, format]) => ({ field, text: formatters[format](values[field]) }))
+    .filter(({ text }) => Boolean(text));
 }

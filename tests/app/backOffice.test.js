@@ -51,7 +51,7 @@ test('the audit log narrows to one action', async () => {
   await typeInto('Search', 'added a store');
   fireEvent.press(await screen.findByLabelText('Added a store'));
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Set up the chain/ })).not.toBeOnTheScreen());
-  expect(await screen.findByRole('button', { name: /^Added a store, Old Town/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Added a store, Zhou Wei\sOld Town/ })).toBeOnTheScreen();
 });
 
 test("the owner's export is saved as a ZIP file", async () => {
