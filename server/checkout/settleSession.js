@@ -8,7 +8,6 @@ import { hasAccess } from '../../domain/permissions.js';
 import { sumPayments, validatePayments } from '../../domain/sessions/payments.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
 import { getPostingDate, postLedgerEntry } from '../ledger/postLedgerEntry.js';
-import { loadTiers } from '../members/loadTiers.js';
 import { applyMemberSettlement } from '../members/memberSettlement.js';
 import { spendCoupon } from '../promotions/coupons.js';
 import { loadEditableSession } from '../sessions/loadEditableSession.js';
@@ -49,20 +48,13 @@ function assertPaymentsValid({ amountDue, payments, member }) {
   });
 }
 
-/** `{ member, tiers }`; `member` is null for a bill without one. */
-async function loadMemberRecords(context, { memberId }) {
-  if (!memberId) return { member: null, tiers: [] };
-  const [member, tiers] = await Promise.all([context.documents.getRequired(`members/${memberId}`), loadTiers(context)]);
-  return { member, tiers };
-}
-
 async function handleSettleSession(context, input) {
-  const { now, user } = context;
+  const { documents, now, user } = context;
   const previous = await loadEditableSession(context, input.sessionId);
-  const [postingDate, receiptNumber, { member, tiers }] = await Promise.all([
+  const [postingDate, receiptNumber, member] = await Promise.all([
     getPostingDate(context),
     reserveReceiptNumber(context, previous.id),
-    loadMemberRecords(context, previous),
+    previous.memberId && documents.getRequired(`members/${previous.memberId}`),
   ]);
   // A reversed bill is settled again on its own date.
   const businessDate = previous.businessDate ?? postingDate;
@@ -76,7 +68,6 @@ async function handleSettleSession(context, input) {
   ]);
   const memberSettlement = await applyMemberSettlement(context, {
     member,
-    tiers,
     session,
     amountDue,
     payments,

@@ -2,12 +2,11 @@ import { calculateBonusSpent } from '../../domain/members/cardBalance.js';
 import { calculatePointsEarned, findTier } from '../../domain/members/loyalty.js';
 import { isPositiveAmount, negateAmount, subtractAmount, sumAmounts } from '../../domain/money.js';
 import { sumPayments } from '../../domain/sessions/payments.js';
-import { loadTiers } from './loadTiers.js';
 import { assertMemberPin } from './memberPin.js';
 import { postCardChange } from './postCardChange.js';
 
-function getSpendFields(tiers, lifetimeSpend) {
-  return { lifetimeSpend, tierId: findTier(tiers, lifetimeSpend)?.id ?? null };
+function getSpendFields({ tierThresholds = [] }, lifetimeSpend) {
+  return { lifetimeSpend, tierId: findTier(tierThresholds, lifetimeSpend)?.id ?? null };
 }
 
 function getSessionFields(session) {
@@ -18,10 +17,7 @@ function getSessionFields(session) {
  * Charges the card and credits points, tier spend and the visit. `member` is the member document, read in this
  * transaction, or null. Returns what `reverseMemberSettlement` needs to undo it, or null without a member.
  */
-export async function applyMemberSettlement(
-  context,
-  { member, tiers, session, amountDue, payments, pin, businessDate },
-) {
+export async function applyMemberSettlement(context, { member, session, amountDue, payments, pin, businessDate }) {
   if (!member) return null;
   const cardAmount = sumPayments(payments, 'member_card');
   const bonusSpent = calculateBonusSpent(member, cardAmount);
@@ -38,7 +34,7 @@ export async function applyMemberSettlement(
   }
   const pointsEarned = calculatePointsEarned({ amountDue, payments });
   context.documents.update(`members/${member.id}`, {
-    ...getSpendFields(tiers ?? (await loadTiers(context)), sumAmounts([member.lifetimeSpend, amountDue])),
+    ...getSpendFields(context.chain, sumAmounts([member.lifetimeSpend, amountDue])),
     points: member.points + pointsEarned,
     visitCount: member.visitCount + 1,
     lastVisitAt: context.now,
@@ -59,7 +55,7 @@ export async function applyMemberSettlement(
 export async function reverseMemberSettlement(context, { session, memberSettlement, businessDate }) {
   if (!memberSettlement) return;
   const { memberId, cardAmount, bonusSpent, pointsEarned, spendAmount, visitAt, previousVisitAt } = memberSettlement;
-  const [member, tiers] = await Promise.all([context.documents.getRequired(`members/${memberId}`), loadTiers(context)]);
+  const member = await context.documents.getRequired(`members/${memberId}`);
   if (isPositiveAmount(cardAmount)) {
     postCardChange(context, {
       member,
@@ -71,7 +67,7 @@ export async function reverseMemberSettlement(context, { session, memberSettleme
     });
   }
   context.documents.update(`members/${memberId}`, {
-    ...getSpendFields(tiers, subtractAmount(member.lifetimeSpend, spendAmount)),
+    ...getSpendFields(context.chain, subtractAmount(member.lifetimeSpend, spendAmount)),
     points: member.points - pointsEarned,
     visitCount: member.visitCount - 1,
     lastVisitAt: member.lastVisitAt === visitAt ? previousVisitAt : member.lastVisitAt,

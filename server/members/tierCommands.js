@@ -7,10 +7,19 @@ import { queryTiers } from '../../domain/queries/members.js';
 
 const MAX_TIERS = 10;
 
+/** Copies each tier's `minSpend` to the chain document, which every command reads, so that settling runs no query. */
+function saveTierThresholds(documents, tiers) {
+  documents.update('', { tierThresholds: tiers.map(({ id, minSpend }) => ({ id, minSpend })) });
+}
+
+async function listOtherTiers(documents, tierId) {
+  return (await documents.list(queryTiers())).filter((tier) => tier.id !== tierId);
+}
+
 async function handleSaveTier({ documents, services }, input) {
   const { tierId = services.generateId(), name, discountPct, minSpend } = input;
   if (input.tierId) await documents.getRequired(`tiers/${tierId}`);
-  const otherTiers = (await documents.list(queryTiers())).filter((tier) => tier.id !== tierId);
+  const otherTiers = await listOtherTiers(documents, tierId);
   if (otherTiers.length >= MAX_TIERS) {
     throw new DomainError('TOO_MANY', `chain would exceed ${MAX_TIERS} tiers`, { limit: MAX_TIERS });
   }
@@ -22,12 +31,14 @@ async function handleSaveTier({ documents, services }, input) {
     });
   }
   documents.set(`tiers/${tierId}`, { name, discountPct, minSpend });
+  saveTierThresholds(documents, [...otherTiers, { id: tierId, minSpend }]);
   return { tierId };
 }
 
 async function handleDeleteTier({ documents, auditDetails }, { tierId }) {
   auditDetails.name = (await documents.getRequired(`tiers/${tierId}`)).name;
   documents.delete(`tiers/${tierId}`);
+  saveTierThresholds(documents, await listOtherTiers(documents, tierId));
 }
 
 export const saveTier = { access: ACCESS.owner, schema: saveTierSchema, handler: handleSaveTier };

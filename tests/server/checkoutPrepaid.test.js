@@ -179,3 +179,12 @@ test('raced 20 ways, one balance is spent once', async () => {
   assert.equal(await countSuccesses(sessionIds.map((id) => settleWith(chain, id, [card('40.00')]))), 1);
   assert.equal((await getMember(chain, memberId)).balance, '10.00');
 });
+
+test('a bill promotes its member to the highest tier reached, leaving out a deleted one', async () => {
+  const { chain, sessionId, memberId } = await createMemberBill({ minutes: 100 });
+  const saveTier = (name, minSpend) => chain.owner.execute('saveTier', { name, minSpend, discountPct: '5' });
+  const silver = await saveTier('Silver', '50');
+  await chain.owner.execute('deleteTier', await saveTier('Gold', '100'));
+  await settleInCash(chain, sessionId);
+  assert.equal((await getMember(chain, memberId)).tierId, silver.tierId);
+});
