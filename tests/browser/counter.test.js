@@ -50,6 +50,8 @@ test('a table goes from open to receipt by keyboard and scanner', async () => {
   await page.getByLabel('2 × Cola').waitFor();
   await page.getByLabel('1 × Peanuts').waitFor();
   await page.keyboard.press('F2');
+  // The footer's payment buttons appear once the bill has synced; until then only the Cash row has that name.
+  await page.getByRole('button', { name: 'Mobile', exact: true }).waitFor();
   await activateByKeyboard(page, /^Cash$/);
   await page.waitForURL(/\/bill\//);
 
