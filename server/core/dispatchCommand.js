@@ -33,11 +33,12 @@ function writeAuditEntry(context, { commandName, definition, input }) {
 }
 
 async function runOnce(baseContext, request, documents) {
-  const { commandName, definition, input } = request;
-  const { auth, requestId, now } = baseContext;
+  const { commandName, definition, input, arrivalTime } = request;
+  const { auth, requestId } = baseContext;
   const resultPath = `commandResults/${requestId}`;
   const requestHash = hashRequest(auth.uid, commandName, input);
-  const [stored, authorizationDocuments] = await Promise.all([
+  const [now, stored, authorizationDocuments] = await Promise.all([
+    arrivalTime,
     documents.get(resultPath),
     documents.getAll(listAuthorizationPaths(definition, auth, input)),
     documents.getAll(definition.listPrefetchPaths?.(input) ?? []),
@@ -52,6 +53,7 @@ async function runOnce(baseContext, request, documents) {
   const followUps = [];
   const context = {
     ...baseContext,
+    now,
     ...authorizeRequest(definition, auth, input, authorizationDocuments),
     documents,
     auditDetails: {},
@@ -79,14 +81,16 @@ export async function dispatchCommand({ services, commands }, { auth, data }) {
   const { definition, input } = parseRequest(commands, commandName, data?.input, auth);
   const { requestId } = parseInput(envelopeSchema, { requestId: data.requestId });
   const chainId = await getChainId(services, definition, auth, input);
-  const now = await services.clock.getTime(chainId);
-  const baseContext = { services, auth, chainId, requestId, now };
+  // A clock may answer asynchronously, so it is awaited together with the first read.
+  const arrivalTime = services.clock.getTime(chainId);
+  const baseContext = { services, auth, chainId, requestId };
 
   const { result, followUps } = await runChainTransaction(services.firestore, chainId, (documents) =>
-    runOnce(baseContext, { commandName, definition, input }, documents),
+    runOnce(baseContext, { commandName, definition, input, arrivalTime }, documents),
   );
 
-  const committedContext = { ...baseContext, documents: createChainReader(services.firestore, chainId) };
+  const now = await arrivalTime;
+  const committedContext = { ...baseContext, now, documents: createChainReader(services.firestore, chainId) };
   const outcomes = await Promise.allSettled(followUps.map(async (followUp) => followUp(committedContext)));
   for (const { status, reason } of outcomes) {
     if (status === 'rejected') logger.error(`follow-up of ${commandName} failed (requestId=${requestId})`, reason);
