@@ -24,14 +24,23 @@ export function useCommand(commandName, { movesMoney = false, timeoutMs } = {}) 
     return unconfirmedCommand?.requestId ?? generateId();
   }
 
+  async function sendCommand(command) {
+    if (!movesMoney) return runtime.api.executeCommand(command, { timeoutMs });
+    try {
+      return await submitMoneyCommand(runtime, command);
+    } catch (error) {
+      // The server may have stored this refusal under the requestId, so the next attempt takes a new one.
+      if (error.reason !== 'OUTCOME_UNKNOWN') lastAttemptRef.current = null;
+      throw error;
+    }
+  }
+
   return async function runCommand(input) {
     if (!runtime.isOnline()) throw new DomainError('CONNECTION_NEEDED', `${commandName} needs a connection`);
     const inputJson = stringify(omitSecrets(input));
     const command = { commandName, requestId: getRequestId(inputJson), input };
     lastAttemptRef.current = { inputJson, requestId: command.requestId };
-    const result = await (movesMoney
-      ? submitMoneyCommand(runtime, command)
-      : runtime.api.executeCommand(command, { timeoutMs }));
+    const result = await sendCommand(command);
     lastAttemptRef.current = null;
     runtime.reduxStore.dispatch(invalidateServerQueries());
     return result;

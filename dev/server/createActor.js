@@ -11,8 +11,10 @@ export function createActor(services, auth) {
   return {
     id: auth?.uid,
     auth,
-    async execute(commandName, input, { requestId = services.generateId() } = {}) {
-      return (await dispatchCommand({ services, commands }, { auth, data: { commandName, requestId, input } })).result;
+    async execute(commandName, input, { requestId = services.generateId(), isFinalAttempt } = {}) {
+      return (
+        await dispatchCommand({ services, commands }, { auth, data: { commandName, requestId, input, isFinalAttempt } })
+      ).result;
     },
     async query(queryName, input) {
       return (await dispatchQuery({ services, queries }, { auth, data: { queryName, input } })).result;

@@ -47,8 +47,8 @@ export function createApi({ auth, callFunction, clock }, { onClockOffset }) {
   return {
     callServer,
     refreshClaims,
-    executeCommand: ({ commandName, requestId, input }, options) =>
-      callWithCurrentClaims('executeCommand', { commandName, requestId, input }, options),
+    executeCommand: ({ commandName, requestId, input, isFinalAttempt }, options) =>
+      callWithCurrentClaims('executeCommand', { commandName, requestId, input, isFinalAttempt }, options),
     executeQuery: (queryName, input = {}, options) =>
       callWithCurrentClaims('executeQuery', { queryName, input }, options),
   };

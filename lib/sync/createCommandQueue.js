@@ -47,7 +47,7 @@ export function createCommandQueue({ commandLog, api, clock, isOnline, runExclus
   async function sendCommand(command) {
     let result;
     try {
-      result = await api.executeCommand(command);
+      result = await api.executeCommand({ ...command, isFinalAttempt: true });
     } catch (error) {
       return handleFailure(command, error);
     }

@@ -11,7 +11,7 @@ import { createChainReader, runChainTransaction } from './chainDocuments.js';
 import { parseInput, parseRequest } from './parseRequest.js';
 
 const RESULT_RETENTION_MS = 90 * DAY_MS;
-const envelopeSchema = z.object({ requestId: idSchema });
+const envelopeSchema = z.object({ requestId: idSchema, isFinalAttempt: z.boolean().default(false) });
 
 function hashRequest(userId, commandName, input) {
   return createHash('sha256')
@@ -32,41 +32,78 @@ function writeAuditEntry(context, { commandName, definition, input }) {
   });
 }
 
+function getResultPath(requestId) {
+  return `commandResults/${requestId}`;
+}
+
+function storeOutcome({ documents, requestId, now }, { requestHash }, outcome, { isRefusal = false } = {}) {
+  const expiresAt = new Date(now + RESULT_RETENTION_MS);
+  documents.create(getResultPath(requestId), {
+    requestHash,
+    isRefusal,
+    resultJson: JSON.stringify(outcome),
+    expiresAt,
+  });
+}
+
+function replayOutcome(stored, { requestHash }) {
+  if (stored.requestHash !== requestHash) {
+    throw new DomainError('REQUEST_ID_REUSED', `requestId ${stored.id} was used by another user or with other input`);
+  }
+  const outcome = JSON.parse(stored.resultJson);
+  if (stored.isRefusal) throw new DomainError(outcome.reason, outcome.message, outcome.values);
+  return { result: outcome, followUps: [] };
+}
+
 async function runOnce(baseContext, request, documents) {
-  const { commandName, definition, input, arrivalTime } = request;
+  const { definition, input, arrivalTime } = request;
   const { auth, requestId } = baseContext;
-  const resultPath = `commandResults/${requestId}`;
-  const requestHash = hashRequest(auth.uid, commandName, input);
   const [now, stored, authorizationDocuments] = await Promise.all([
     arrivalTime,
-    documents.get(resultPath),
+    documents.get(getResultPath(requestId)),
     documents.getAll(listAuthorizationPaths(definition, auth, input)),
     documents.getAll(definition.listPrefetchPaths?.(input) ?? []),
   ]);
-  if (stored) {
-    if (stored.requestHash !== requestHash) {
-      throw new DomainError('REQUEST_ID_REUSED', `requestId ${requestId} was used by another user or with other input`);
-    }
-    return { result: JSON.parse(stored.resultJson), followUps: [] };
-  }
+  if (stored) return replayOutcome(stored, request);
 
   const followUps = [];
   const context = {
     ...baseContext,
-    now,
     ...authorizeRequest(definition, auth, input, authorizationDocuments),
+    now,
     documents,
     auditDetails: {},
     afterCommit: (followUp) => followUps.push(followUp),
   };
   const result = (await definition.handler(context, input)) ?? {};
   writeAuditEntry(context, request);
-  documents.create(resultPath, {
-    requestHash,
-    resultJson: JSON.stringify(result),
-    expiresAt: new Date(now + RESULT_RETENTION_MS),
-  });
+  storeOutcome(context, request, result);
   return { result, followUps };
+}
+
+/**
+ * The sender of a final attempt takes a refusal to mean that nothing happened. Storing it makes that true: an earlier
+ * attempt that is still on its way gets the same refusal, and one that has just committed is replayed instead.
+ */
+async function runAttempt(baseContext, request) {
+  const { services, chainId, requestId } = baseContext;
+  try {
+    return await runChainTransaction(services.firestore, chainId, (documents) =>
+      runOnce(baseContext, request, documents),
+    );
+  } catch (error) {
+    if (!request.isFinalAttempt || !(error instanceof DomainError) || error.reason === 'STALE_TOKEN') throw error;
+    const { reason, message, values } = error;
+    const now = await request.arrivalTime;
+    const earlierOutcome = await runChainTransaction(services.firestore, chainId, async (documents) => {
+      const stored = await documents.get(getResultPath(requestId));
+      if (!stored)
+        storeOutcome({ documents, requestId, now }, request, { reason, message, values }, { isRefusal: true });
+      return stored;
+    });
+    if (earlierOutcome) return replayOutcome(earlierOutcome, request);
+    throw error;
+  }
 }
 
 /**
@@ -79,15 +116,18 @@ async function runOnce(baseContext, request, documents) {
 export async function dispatchCommand({ services, commands }, { auth, data }) {
   const commandName = data?.commandName;
   const { definition, input } = parseRequest(commands, commandName, data?.input, auth);
-  const { requestId } = parseInput(envelopeSchema, { requestId: data.requestId });
+  const { requestId, isFinalAttempt } = parseInput(envelopeSchema, {
+    requestId: data.requestId,
+    isFinalAttempt: data.isFinalAttempt,
+  });
   const chainId = await getChainId(services, definition, auth, input);
   // A clock may answer asynchronously, so it is awaited together with the first read.
   const arrivalTime = services.clock.getTime(chainId);
   const baseContext = { services, auth, chainId, requestId };
 
-  const { result, followUps } = await runChainTransaction(services.firestore, chainId, (documents) =>
-    runOnce(baseContext, { commandName, definition, input, arrivalTime }, documents),
-  );
+  const requestHash = hashRequest(auth.uid, commandName, input);
+  const request = { commandName, definition, input, requestHash, isFinalAttempt, arrivalTime };
+  const { result, followUps } = await runAttempt(baseContext, request);
 
   const now = await arrivalTime;
   const committedContext = { ...baseContext, now, documents: createChainReader(services.firestore, chainId) };

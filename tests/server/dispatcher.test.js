@@ -104,3 +104,26 @@ test('a retry returns the first result after deactivation removed the claims', a
   const actorWithoutClaims = createActor(services, { uid: manager.id, token: {} });
   assert.deepEqual(await actorWithoutClaims.execute('createTables', input, REQUEST), firstResult);
 });
+
+test('a request that arrives after its final attempt was refused takes no effect', async () => {
+  const { manager, input, updateManager, countTables, documents } = await arrangeChain();
+  const { permissions } = await documents.get(`users/${manager.id}`);
+  await updateManager({ permissions: [] });
+  await assert.rejects(manager.execute('createTables', input, { ...REQUEST, isFinalAttempt: true }), {
+    reason: 'PERMISSION_DENIED',
+  });
+  await updateManager({ permissions });
+  await assert.rejects(manager.execute('createTables', input, REQUEST), { reason: 'PERMISSION_DENIED' });
+  assert.equal(await countTables(), 0);
+});
+
+test('a final attempt with a stale token can be repeated', async () => {
+  const { manager, input, updateManager, countTables } = await arrangeChain();
+  await updateManager({ claimsVersion: 2 });
+  await assert.rejects(manager.execute('createTables', input, { ...REQUEST, isFinalAttempt: true }), {
+    reason: 'STALE_TOKEN',
+  });
+  await updateManager({ claimsVersion: 1 });
+  await manager.execute('createTables', input, REQUEST);
+  assert.equal(await countTables(), 1);
+});
