@@ -25,6 +25,9 @@ export default {
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/tests'],
   testMatch: ['<rootDir>/tests/(app|acceptance)/**/*.test.js'],
+  // One worker, restarted when it grows: each test file leaves its copy of the app in memory.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1200MB',
   testTimeout: 180_000,
   setupFilesAfterEnv: ['<rootDir>/tests/support/app/setupJest.js'],
   transform: { '\\.mjs$': 'babel-jest' },

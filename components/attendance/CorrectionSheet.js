@@ -3,7 +3,7 @@ import { PUNCH_TYPES, requestCorrectionSchema } from '../../domain/attendance/sc
 import { addDays, getWallClock } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useStaff } from '../../providers/StaffContext';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
@@ -16,7 +16,7 @@ export function CorrectionSheet({ storeId, type = 'in', at, replacesPunchId = nu
   const { timezone } = useStaff().chainStores.find((store) => store.id === storeId);
   const calendarDate = useClockValue((now) => getWallClock({ timestampMs: now, timezone }).date);
   const wallClock = at && getWallClock({ timestampMs: at, timezone });
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'requestCorrection',
     schema: requestCorrectionSchema,
     input: { storeId, replacesPunchId },

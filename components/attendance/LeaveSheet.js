@@ -3,7 +3,7 @@ import { requestLeaveSchema } from '../../domain/attendance/schemas.js';
 import { addDays } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { formatLeaveKind, formatLeaveLength } from '../../lib/attendance/formatAttendance';
 import { useStaff } from '../../providers/StaffContext';
 import { ChoiceField } from '../form/ChoiceField';
@@ -17,7 +17,7 @@ export function LeaveSheet({ onClose }) {
   const { store } = useStaff();
   const today = useToday();
   const tomorrow = addDays(today, 1);
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'requestLeave',
     schema: requestLeaveSchema,
     initialValues: { startDate: tomorrow, endDate: '', isPaid: true, reason: '' },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { completeShiftSchema, dismissPunchSchema } from '../../domain/attendance/schemas.js';
 import { addDays } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { formatShiftTimes } from '../../lib/attendance/formatAttendance';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -18,7 +18,7 @@ export function ResolvePunchSheet({ shift, onClose }) {
   const { t, formatDate } = format;
   const [commandName, setCommandName] = useState('completeShift');
   const isDismissing = commandName === 'dismissPunch';
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName,
     schema: SCHEMAS_BY_COMMAND[commandName],
     input: { punchId: shift.id },

@@ -11,7 +11,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { AuditEntrySheet } from './AuditEntrySheet';
-import { FilterChip } from './FilterChip';
+import { FilterChip } from '../ui/FilterChip';
 
 const SUMMARY_FACT_COUNT = 3;
 

@@ -1,7 +1,6 @@
 import { correctPaymentMethodSchema } from '../../domain/checkout/schemas.js';
 import { CORRECTABLE_METHODS } from '../../domain/sessions/payments.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
 import { ReasonField } from '../checkout/ReasonField';
 import { ChoiceField } from '../form/ChoiceField';
@@ -21,9 +20,8 @@ export function listCorrections({ payments }) {
 
 export function CorrectPaymentSheet({ session, onClose }) {
   const { t, formatMessage } = useFormat();
-  const { showSuccess } = useFeedback();
   const corrections = listCorrections(session.receipt);
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'correctPaymentMethod',
     movesMoney: true,
     schema: correctPaymentMethodSchema,
@@ -34,10 +32,8 @@ export function CorrectPaymentSheet({ session, onClose }) {
       sessionId: session.id,
       method: corrections.find(({ paymentIndex }) => paymentIndex === values.paymentIndex).method,
     }),
-    onSuccess() {
-      showSuccess(t('checkout.correct.done'));
-      onClose();
-    },
+    successMessage: t('checkout.correct.done'),
+    onClose,
   });
   const options = corrections.map(({ paymentIndex, amount, method }) => ({
     value: paymentIndex,

@@ -1,6 +1,5 @@
 import { reasonedSessionSchema } from '../../domain/checkout/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
 import { listPaymentRows } from '../../lib/checkout/describeBill';
 import { ValueRows } from '../checkout/BillCard';
@@ -12,18 +11,15 @@ import { Text } from '../ui/Text';
 export function ReverseSheet({ session, onClose }) {
   const format = useFormat();
   const { t, formatMessage } = format;
-  const { showSuccess } = useFeedback();
   const { number, amountDue: amount, payments } = session.receipt;
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'reverseSettlement',
     movesMoney: true,
     schema: reasonedSessionSchema,
     input: { storeId: session.storeId, sessionId: session.id },
     initialValues: { reason: '' },
-    onSuccess() {
-      showSuccess(formatMessage('checkout.reverse.done', { amount }));
-      onClose();
-    },
+    successMessage: formatMessage('checkout.reverse.done', { amount }),
+    onClose,
   });
   return (
     <FormSheet

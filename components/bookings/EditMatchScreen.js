@@ -6,7 +6,7 @@ import { getWallClock } from '../../domain/time.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useDocument } from '../../hooks/useSubscription';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { goBack } from '../../lib/navigation';
 import { useStaff } from '../../providers/StaffContext';
 import { FormScreen } from '../form/FormScreen';
@@ -55,7 +55,7 @@ function MatchForm({ match }) {
   const { t } = useTranslation();
   const { store: selectedStore, chainStores } = useStaff();
   const store = chainStores.find(({ id }) => id === match?.storeId) ?? selectedStore;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveMatch',
     schema: saveMatchSchema,
     input: { storeId: store.id, matchId: match?.id },

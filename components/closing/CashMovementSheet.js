@@ -1,7 +1,7 @@
 import { recordCashMovementSchema } from '../../domain/closing/schemas.js';
 import { positiveAmountSchema } from '../../domain/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -9,7 +9,7 @@ import { TextField } from '../form/TextField';
 /** `kind` is 'pay_in' or 'pay_out'. The submit button names the amount. */
 export function CashMovementSheet({ shift, kind, onClose }) {
   const { t, formatMoney } = useFormat();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'recordCashMovement',
     movesMoney: true,
     schema: recordCashMovementSchema,

@@ -5,7 +5,7 @@ import { amountSchema } from '../../domain/schemas.js';
 import { addDays } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { describeVariance } from '../../lib/closing/formatClosing';
 import { useStaff } from '../../providers/StaffContext';
 import { AmountField } from '../form/AmountField';
@@ -30,7 +30,7 @@ export function CloseDaySheet({ day, onClose }) {
   const recordedAmount = getMethodTotal(report, 'mobile');
   const reversedBills = listReversedBills(report);
   const carriedCount = report.carriedBills.length - reversedBills.length;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'closeDay',
     schema: closeDaySchema,
     input: { storeId: store.id, date },

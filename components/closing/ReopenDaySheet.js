@@ -1,6 +1,6 @@
 import { reopenDaySchema } from '../../domain/closing/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -10,7 +10,7 @@ export function ReopenDaySheet({ day, onClose }) {
   const { t, formatDate, formatMoney } = useFormat();
   const { store } = useStaff();
   const dayName = formatDate(day.date, 'medium');
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'reopenDay',
     schema: reopenDaySchema,
     input: { storeId: store.id, date: day.date },

@@ -1,6 +1,6 @@
 import { openCashShiftSchema } from '../../domain/closing/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useStaff } from '../../providers/StaffContext';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
@@ -9,7 +9,7 @@ import { FormSheet } from '../form/FormSheet';
 export function StartShiftSheet({ previousShift, onClose }) {
   const { t, formatMoney } = useFormat();
   const { store } = useStaff();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'openCashShift',
     schema: openCashShiftSchema,
     input: { storeId: store.id },

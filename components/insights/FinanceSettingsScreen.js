@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useDocument } from '../../hooks/useSubscription';
 import { goBack } from '../../lib/navigation';
 import { mapResource } from '../../lib/resourceState';
@@ -9,16 +7,11 @@ import { FormScreen } from '../form/FormScreen';
 import { ResourceScreen } from '../ui/ResourceScreen';
 
 function SettingsForm({ title, children, ...formOptions }) {
-  const { t } = useTranslation();
   const { store } = useStaff();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSaveForm({
     ...formOptions,
     input: { storeId: store.id },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      goBack();
-    },
+    onClose: goBack,
   });
   return (
     <FormScreen form={form} title={title} subtitle={store.name}>

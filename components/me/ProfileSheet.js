@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { updateProfileSchema } from '../../domain/staff/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -10,7 +10,7 @@ import { Card } from '../ui/Card';
 export function ProfileSheet({ onClose }) {
   const { t } = useTranslation();
   const { user } = useStaff();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'updateProfile',
     schema: updateProfileSchema,
     initialValues: { name: user.name },

@@ -1,6 +1,5 @@
 import { adjustPointsSchema } from '../../domain/members/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
 import { formatPoints } from '../../lib/members/formatPoints';
 import { useStaff } from '../../providers/StaffContext';
@@ -12,16 +11,13 @@ export function AdjustPointsSheet({ member, onClose }) {
   const format = useFormat();
   const { t } = format;
   const { store } = useStaff();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'adjustPoints',
     schema: adjustPointsSchema,
     input: { storeId: store.id, memberId: member.id },
     initialValues: { direction: 'add', points: '', reason: '' },
-    onSuccess() {
-      showSuccess(t('members.adjust.pointsSuccess'));
-      onClose();
-    },
+    successMessage: t('members.adjust.pointsSuccess'),
+    onClose,
   });
   return (
     <FormSheet

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveTierSchema } from '../../domain/members/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { formatPercentage } from '../../lib/members/formatPercentage';
@@ -15,7 +15,7 @@ export function TierSheet({ rule: { id: tierId, name = '', minSpend = '', discou
   const { showSuccess } = useFeedback();
   const deleteTier = useCommand('deleteTier');
   const [isRemoving, setIsRemoving] = useState(false);
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveTier',
     schema: saveTierSchema,
     input: { tierId },

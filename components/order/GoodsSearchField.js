@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '../../domain/errors.js';
 import { findGoodsByBarcode } from '../../domain/stock/barcode.js';
 import { useFeedback } from '../../hooks/useFeedback';
-import { IconButton } from '../ui/IconButton';
-import { ScanSheet } from '../ui/ScanSheet';
+import { ScanButton } from '../ui/ScanButton';
 import { SearchField } from '../ui/SearchField';
 
 const SCANNED_DIGITS = /^\d{8,}$/;
@@ -17,7 +15,6 @@ function createNoMatchError(text) {
 export function GoodsSearchField({ inputRef, goods, value, bestMatch, onChangeText, onAddGoods }) {
   const { t } = useTranslation();
   const { showError } = useFeedback();
-  const [isScanning, setIsScanning] = useState(false);
 
   async function addByBarcode(code) {
     const item = findGoodsByBarcode(goods, code);
@@ -37,33 +34,15 @@ export function GoodsSearchField({ inputRef, goods, value, bestMatch, onChangeTe
   }
 
   return (
-    <>
-      <SearchField
-        ref={inputRef}
-        label={t('order.searchGoods')}
-        value={value}
-        onChangeText={onChangeText}
-        onSubmitEditing={handleSubmit}
-        enterKeyHint="enter"
-        blurOnSubmit={false}
-        trailing={
-          <IconButton
-            isPlain
-            icon="maximize"
-            color="muted"
-            label={t('order.scan')}
-            onPress={() => setIsScanning(true)}
-          />
-        }
-      />
-      {isScanning && (
-        <ScanSheet
-          title={t('order.scan')}
-          label={t('order.barcode')}
-          onCode={addByBarcode}
-          onClose={() => setIsScanning(false)}
-        />
-      )}
-    </>
+    <SearchField
+      ref={inputRef}
+      label={t('order.searchGoods')}
+      value={value}
+      onChangeText={onChangeText}
+      onSubmitEditing={handleSubmit}
+      enterKeyHint="enter"
+      blurOnSubmit={false}
+      trailing={<ScanButton title={t('order.scan')} label={t('order.barcode')} onCode={addByBarcode} />}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { addMonths, getMonthRange } from '../../domain/time.js';
 import { useRemoveAction } from '../../hooks/payroll/useRemoveAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
@@ -14,7 +14,7 @@ export function BasePaySheet({ settings, payRate, onClose }) {
   const { t, formatDate } = useFormat();
   const today = useToday();
   const { userId, userName, payRates, lastFinalisedMonth } = settings;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveBasePay',
     schema: saveBasePaySchema,
     input: { userId },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fromCents } from '../../domain/money.js';
 import { saveCoachSchema } from '../../domain/payroll/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
@@ -9,7 +9,7 @@ import { SwitchField } from '../form/SwitchField';
 export function CoachPriceSheet({ settings, onClose }) {
   const { t } = useTranslation();
   const { userId, userName, coach } = settings;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveCoach',
     schema: saveCoachSchema,
     input: { userId },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { COMMISSION_BASES, saveCommissionRuleSchema } from '../../domain/payroll/schemas.js';
 import { useRemoveAction } from '../../hooks/payroll/useRemoveAction';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
@@ -10,7 +10,7 @@ import { TextField } from '../form/TextField';
 /** Edits the rule of `coachId`, or the chain's default when that is null. `rule` is null until one is saved. */
 export function CommissionRuleSheet({ coachId, rule, onClose }) {
   const { t } = useTranslation();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveCommissionRule',
     schema: saveCommissionRuleSchema,
     input: { coachId },

@@ -1,13 +1,13 @@
 import { addDeductionSchema } from '../../domain/payroll/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 
 export function DeductionSheet({ line, onClose }) {
   const { t, formatMonth } = useFormat();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'addDeduction',
     schema: addDeductionSchema,
     input: { userId: line.userId, month: line.period },

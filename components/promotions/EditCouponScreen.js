@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateCouponSchema } from '../../domain/promotions/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,7 +29,7 @@ function CouponForm({ coupon: { id: couponId, name, type, value, validFrom, vali
   const cancelCoupon = useCommand('cancelCoupon');
   const [isCancelling, setIsCancelling] = useState(false);
   const input = { storeId: store.id, couponId };
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'updateCoupon',
     schema: updateCouponSchema,
     input,

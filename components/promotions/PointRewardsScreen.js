@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { savePointRewardSchema } from '../../domain/promotions/schemas.js';
 import { queryPointRewards } from '../../domain/queries/promotions.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useCollection } from '../../hooks/useSubscription';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
@@ -14,7 +14,7 @@ const NEW_REWARD = { name: '', type: 'amount', value: '', points: '', validDayCo
 
 function PointRewardSheet({ rule: { id: rewardId, ...reward }, onClose }) {
   const { t } = useTranslation();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'savePointReward',
     schema: savePointRewardSchema,
     input: { rewardId },

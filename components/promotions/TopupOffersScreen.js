@@ -1,7 +1,7 @@
 import { sumAmounts } from '../../domain/money.js';
 import { ACCESS } from '../../domain/permissions.js';
 import { saveTopupOfferSchema } from '../../domain/promotions/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useTopupOffers } from '../../hooks/promotions/useTopupOffers';
 import { useFormat } from '../../hooks/useFormat';
 import { useStaff } from '../../providers/StaffContext';
@@ -14,7 +14,7 @@ import { RuleListScreen } from './RuleListScreen';
 
 function TopupOfferSheet({ rule: { id: offerId, amount = '', bonusAmount = '', active = true }, onClose }) {
   const { t } = useFormat();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveTopupOffer',
     schema: saveTopupOfferSchema,
     input: { offerId },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { updateChainSchema } from '../../domain/setup/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -9,7 +9,7 @@ import { ChainFields } from './ChainFields';
 export function ChainSheet({ onClose }) {
   const { t } = useTranslation();
   const { name, country, currency, discountLimitPct } = useStaff().chain;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'updateChain',
     schema: updateChainSchema,
     initialValues: { name, country, currency, discountLimitPct: String(discountLimitPct) },

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { updateStaffSchema } from '../../domain/staff/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { AssignmentFields } from './AssignmentFields';
 
 export function EditStaffSheet({ staffUser: { id, name, roleId, storeIds }, onClose }) {
   const { t } = useTranslation();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'updateStaff',
     schema: updateStaffSchema,
     input: { userId: id },

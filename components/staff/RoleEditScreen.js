@@ -5,7 +5,7 @@ import { saveRoleSchema } from '../../domain/staff/schemas.js';
 import { useRoles } from '../../hooks/staff/useRoles';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormField } from '../../hooks/useFormField';
 import { goBack } from '../../lib/navigation';
 import { mapResource } from '../../lib/resourceState';
@@ -80,16 +80,12 @@ function DeleteRoleButton({ role }) {
 
 function RoleForm({ role }) {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'saveRole',
     schema: saveRoleSchema,
     input: { roleId: role.id },
     initialValues: { name: role.name, permissions: role.permissions },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      goBack();
-    },
+    onClose: goBack,
   });
   return (
     <FormScreen

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { saveGoodsSchema } from '../../domain/stock/schemas.js';
 import { useCatalog } from '../../hooks/stock/useCatalog';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { goBack } from '../../lib/navigation';
 import { combineResources, mapResource } from '../../lib/resourceState';
@@ -34,8 +33,7 @@ function getInitialValues(goods, cost) {
 function GoodsForm({ goods, cost, categories }) {
   const { t } = useTranslation();
   const { store } = useStaff();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'saveGoods',
     schema: saveGoodsSchema,
     initialValues: getInitialValues(goods, cost),
@@ -45,10 +43,7 @@ function GoodsForm({ goods, cost, categories }) {
       // The quantity fields are hidden for untracked goods, so their text must not block the save.
       ...(!values.tracksStock && { warnLevel: null, openingQty: null }),
     }),
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      goBack();
-    },
+    onClose: goBack,
   });
   return (
     <FormScreen

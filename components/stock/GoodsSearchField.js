@@ -1,15 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '../../domain/errors.js';
 import { findGoodsByBarcode } from '../../domain/stock/barcode.js';
-import { IconButton } from '../ui/IconButton';
-import { ScanSheet } from '../ui/ScanSheet';
+import { ScanButton } from '../ui/ScanButton';
 import { SearchField } from '../ui/SearchField';
 
 /** A search field with a scanner. `onScan` receives the item of `goods` whose barcode was read. */
 export function GoodsSearchField({ goods, value, onChangeText, onScan }) {
   const { t } = useTranslation();
-  const [isScanning, setIsScanning] = useState(false);
 
   function handleCode(code) {
     const scannedGoods = findGoodsByBarcode(goods, code);
@@ -26,30 +23,12 @@ export function GoodsSearchField({ goods, value, onChangeText, onScan }) {
   }
 
   return (
-    <>
-      <SearchField
-        label={t('stock.search')}
-        value={value}
-        onChangeText={onChangeText}
-        onSubmitEditing={handleSubmit}
-        trailing={
-          <IconButton
-            icon="maximize"
-            isPlain
-            color="muted"
-            label={t('stock.scan')}
-            onPress={() => setIsScanning(true)}
-          />
-        }
-      />
-      {isScanning && (
-        <ScanSheet
-          title={t('stock.scan')}
-          label={t('stock.barcode')}
-          onCode={handleCode}
-          onClose={() => setIsScanning(false)}
-        />
-      )}
-    </>
+    <SearchField
+      label={t('stock.search')}
+      value={value}
+      onChangeText={onChangeText}
+      onSubmitEditing={handleSubmit}
+      trailing={<ScanButton title={t('stock.scan')} label={t('stock.barcode')} onCode={handleCode} />}
+    />
   );
 }

@@ -4,8 +4,7 @@ import { MAX_LINE_COUNT, receivePurchaseSchema } from '../../domain/stock/schema
 import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { goBack } from '../../lib/navigation';
 import { listLinkedGoodsIds } from '../../lib/stock/stockRoutes';
@@ -19,9 +18,8 @@ import { WarehouseField } from './WarehouseField';
 
 function PurchaseForm({ stock, goodsId, qty = '' }) {
   const { t, formatMoney, formatQty } = useStockFormat();
-  const { showSuccess } = useFeedback();
   const { store } = stock;
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'receivePurchase',
     schema: receivePurchaseSchema,
     input: { storeId: store.id },
@@ -30,10 +28,8 @@ function PurchaseForm({ stock, goodsId, qty = '' }) {
       lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, qty })),
       note: '',
     },
-    onSuccess() {
-      showSuccess(t('stock.received'));
-      goBack();
-    },
+    successMessage: t('stock.received'),
+    onClose: goBack,
   });
   const { warehouseId, lines } = form.values;
   const quantities = mapWarehouseQuantities(stock.levels, warehouseId);

@@ -3,8 +3,7 @@ import { transferStockSchema } from '../../domain/stock/schemas.js';
 import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { goBack } from '../../lib/navigation';
 import { listLinkedGoodsIds } from '../../lib/stock/stockRoutes';
 import { FormScreen } from '../form/FormScreen';
@@ -17,11 +16,10 @@ import { WarehouseField } from './WarehouseField';
 
 function TransferForm({ stock, goodsId }) {
   const { t, formatQty, formatWarehouse } = useStockFormat();
-  const { showSuccess } = useFeedback();
   const { store, warehouses, storeWarehouses } = stock;
   // Most transfers refill the sales floor from the store's own reserve.
   const reserveWarehouse = storeWarehouses.find((warehouse) => !warehouse.isSales);
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'transferStock',
     schema: transferStockSchema,
     input: { storeId: store.id },
@@ -31,10 +29,8 @@ function TransferForm({ stock, goodsId }) {
       lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, qty: '' })),
       note: '',
     },
-    onSuccess() {
-      showSuccess(t('stock.transferRequested'));
-      goBack();
-    },
+    successMessage: t('stock.transferRequested'),
+    onClose: goBack,
   });
   const { fromWarehouseId } = form.values;
   const quantities = mapWarehouseQuantities(stock.levels, fromWarehouseId);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fromCents } from '../../domain/money.js';
 import { updateTableSchema } from '../../domain/tables/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
@@ -10,8 +9,7 @@ import { TablePricingFields } from './TablePricingFields';
 
 export function EditTableSheet({ table, onClose }) {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'updateTable',
     schema: updateTableSchema,
     input: { storeId: table.storeId, tableId: table.id },
@@ -21,10 +19,7 @@ export function EditTableSheet({ table, onClose }) {
       tableTypeId: table.tableTypeId,
       active: table.active,
     },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      onClose();
-    },
+    onClose,
   });
   return (
     <FormSheet

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { fromCents } from '../../domain/money.js';
 import { rateWindowSchema, saveTableTypeSchema } from '../../domain/tables/schemas.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
 import { useDocument } from '../../hooks/useSubscription';
@@ -70,20 +69,16 @@ function RateWindowsField() {
 function TableTypeForm({ tableType, addedWindows }) {
   const { t } = useFormat();
   const { store } = useStaff();
-  const { showSuccess } = useFeedback();
   const savedWindows = (tableType?.rateWindows ?? []).map(({ rateCentsPerHour, ...window }) => ({
     ...window,
     rate: fromCents(rateCentsPerHour),
   }));
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'saveTableType',
     schema: saveTableTypeSchema,
     input: { storeId: tableType?.storeId ?? store.id, tableTypeId: tableType?.id },
     initialValues: { name: tableType?.name ?? '', rateWindows: [...savedWindows, ...addedWindows] },
-    onSuccess() {
-      showSuccess(t('common.saved'));
-      goBack();
-    },
+    onClose: goBack,
   });
   return (
     <FormScreen

@@ -3,7 +3,7 @@ import { PLATFORMS } from '../../domain/vouchers/platforms.js';
 import { saveDealSchema } from '../../domain/vouchers/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useCollection } from '../../hooks/useSubscription';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { FormSheet } from '../form/FormSheet';
 import { SelectField } from '../form/SelectField';
 import { SwitchField } from '../form/SwitchField';
@@ -16,7 +16,7 @@ export function DealSheet({ offer, onClose }) {
   const { t, formatMinutes } = useFormat();
   const packages = useCollection(queryPackages()).data ?? [];
   const { id: dealId, ...initialValues } = offer ?? BLANK_DEAL;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'saveDeal',
     schema: saveDealSchema,
     input: { dealId },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { savePackageSchema } from '../../domain/vouchers/schemas.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
@@ -12,7 +12,7 @@ const BLANK_PACKAGE = { name: '', minutes: '120', price: '', active: true };
 export function PackageSheet({ offer, onClose }) {
   const { t } = useTranslation();
   const { id: packageId, ...initialValues } = offer ?? BLANK_PACKAGE;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'savePackage',
     schema: savePackageSchema,
     input: { packageId },

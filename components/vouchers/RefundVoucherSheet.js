@@ -1,13 +1,13 @@
 import { refundVoucherSchema } from '../../domain/vouchers/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 import { Text } from '../ui/Text';
 
 export function RefundVoucherSheet({ voucher, onClose }) {
   const { t, formatMessage } = useFormat();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'refundVoucher',
     schema: refundVoucherSchema,
     input: { storeId: voucher.storeId, code: voucher.id },

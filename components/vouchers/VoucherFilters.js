@@ -7,29 +7,7 @@ import { useStaff } from '../../providers/StaffContext';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { DateRangeSheet } from '../ui/DateRangeSheet';
-import { OptionSheet } from '../ui/OptionSheet';
-
-function FilterChip({ title, options, value, onSelect }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value).label}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={title}
-          options={options}
-          value={value}
-          onSelect={onSelect}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import { FilterChip } from '../ui/FilterChip';
 
 /** `filters` is the input of `listVouchers`; `onChange` receives the fields that change. */
 export function VoucherFilters({ filters, onChange }) {
@@ -50,9 +28,11 @@ export function VoucherFilters({ filters, onChange }) {
       <ChipRow>
         <FilterChip
           title={t('vouchers.platform')}
-          options={[{ label: t('vouchers.allPlatforms') }, ...listPlatformOptions(t)]}
-          value={filters.platform}
-          onSelect={(platform) => onChange({ platform })}
+          anyLabel={t('vouchers.allPlatforms')}
+          emptyLabel={t('vouchers.allPlatforms')}
+          options={listPlatformOptions(t)}
+          value={filters.platform ?? null}
+          onChange={(platform) => onChange({ platform: platform ?? undefined })}
         />
         {filters.startDate ? (
           <Chip
@@ -67,9 +47,11 @@ export function VoucherFilters({ filters, onChange }) {
         {stores.length > 1 && (
           <FilterChip
             title={t('common.store')}
-            options={user.allStores ? [{ label: t('shell.allStores') }, ...storeOptions] : storeOptions}
-            value={filters.storeId}
-            onSelect={(storeId) => onChange({ storeId })}
+            anyLabel={user.allStores && t('shell.allStores')}
+            emptyLabel={t('shell.allStores')}
+            options={storeOptions}
+            value={filters.storeId ?? null}
+            onChange={(storeId) => onChange({ storeId: storeId ?? undefined })}
           />
         )}
       </ChipRow>

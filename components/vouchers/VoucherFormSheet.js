@@ -3,7 +3,7 @@ import { PLATFORMS } from '../../domain/vouchers/platforms.js';
 import { voucherSchema } from '../../domain/vouchers/schemas.js';
 import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
 import { useDeals } from '../../hooks/vouchers/useDeals';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { FormSheet } from '../form/FormSheet';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
@@ -17,7 +17,7 @@ export function VoucherFormSheet({ storeId, voucher, onClose }) {
   const { t } = useTranslation();
   const deals = useDeals().data ?? [];
   const { code, dealId, platform, faceValue, settleValue } = voucher ?? BLANK_VOUCHER;
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: voucher ? 'correctVoucher' : 'addVoucher',
     schema: voucherSchema,
     initialValues: { storeId, code, dealId, platform, faceValue, settleValue },

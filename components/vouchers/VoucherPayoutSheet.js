@@ -1,13 +1,13 @@
 import { voucherPayoutSchema } from '../../domain/vouchers/schemas.js';
 import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSheetForm } from '../../hooks/useSheetForm';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 
 export function VoucherPayoutSheet({ voucher, onClose }) {
   const { t } = useFormat();
-  const form = useSheetForm({
+  const form = useSaveForm({
     commandName: 'recordVoucherPayout',
     movesMoney: true,
     schema: voucherPayoutSchema,

@@ -1,9 +1,9 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '../time.js';
 
 /** After this long, a clock-in counts as a missed clock-out and the next punch starts a new shift. */
-export const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
+const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
 /** Punches further apart than this never form a shift, also after a correction. */
-export const MAX_SHIFT_MS = 24 * HOUR_MS;
+const MAX_SHIFT_MS = 24 * HOUR_MS;
 
 const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
 

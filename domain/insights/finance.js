@@ -19,7 +19,7 @@ export function buildRevenueSplit({ month, totals, shares }) {
 }
 
 /** With `thresholdRule` 'excess' only revenue above the threshold is taxed; with 'all', everything once it is passed. */
-export function estimateTax(revenue, { ratePct, threshold, thresholdRule }) {
+function estimateTax(revenue, { ratePct, threshold, thresholdRule }) {
   if (compareAmounts(revenue, threshold) <= 0) return ZERO_AMOUNT;
   return scaleAmount(thresholdRule === 'excess' ? subtractAmount(revenue, threshold) : revenue, ratePct, 100);
 }

@@ -11,7 +11,7 @@ import {
   reasonSchema,
 } from '../schemas.js';
 
-export const TOPUP_METHODS = ['cash', 'mobile'];
+const TOPUP_METHODS = ['cash', 'mobile'];
 export const ADJUSTMENT_DIRECTIONS = ['add', 'deduct'];
 export const BALANCE_PARTS = ['paid_in', 'bonus'];
 export const MAX_PIN_LENGTH = 6;

@@ -3,7 +3,7 @@ import { isPercentage, pointsSchema } from '../members/schemas.js';
 import { createIntegerSchema, dateSchema, idSchema, nameSchema, positiveAmountSchema } from '../schemas.js';
 import { COUPON_TYPES } from './coupon.js';
 
-export const MAX_COUPON_RECIPIENTS = 200;
+const MAX_COUPON_RECIPIENTS = 200;
 
 const couponValueFields = { name: nameSchema, type: z.enum(COUPON_TYPES), value: positiveAmountSchema };
 const couponTermFields = { storeId: idSchema, ...couponValueFields, validFrom: dateSchema, validTo: dateSchema };

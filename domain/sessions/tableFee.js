@@ -3,7 +3,7 @@ import { createRateLookup } from '../tables/rateWindows.js';
 import { getMinuteOfWeek, MINUTE_MS } from '../time.js';
 
 /** The parts of `[startedAt, endedAt)` outside every pause. A pause with `endedAt: null` has not ended. */
-export function listPlayedIntervals({ startedAt, endedAt, pauses }) {
+function listPlayedIntervals({ startedAt, endedAt, pauses }) {
   const intervals = [];
   let intervalStart = startedAt;
   for (const pause of [...pauses].sort((left, right) => left.startedAt - right.startedAt)) {

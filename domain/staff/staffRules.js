@@ -4,7 +4,7 @@ import { buildUserAccess } from './staffUser.js';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
-export function hasAllPermissions(user, permissions) {
+function hasAllPermissions(user, permissions) {
   return permissions.every((permission) => user.permissions.includes(permission));
 }
 

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
-import { getBillRoute, getMemberRoute } from '../../lib/reports/reportRoutes';
+import { getBillRoute } from '../../lib/checkout/billLabels';
+import { getMemberRoute } from '../../lib/reports/reportRoutes';
 import { useStaff } from '../../providers/StaffContext';
 
 /** The handler that opens a row's bill or member, or undefined if the user may not see what it opens. */
 export function useRowPress(type) {
   const { can } = useStaff();
-  if (REPORTS[type].rowTarget === 'bill') return (row) => router.push(getBillRoute(row));
+  if (REPORTS[type].rowTarget === 'bill') {
+    return ({ sessionId, storeId }) => router.push(getBillRoute({ id: sessionId, storeId }));
+  }
   return can('member.view') ? (row) => router.push(getMemberRoute(row)) : undefined;
 }

@@ -14,7 +14,7 @@ export function assertAccess(user, access) {
   if (!hasAccess(user, access)) throw createPermissionError(`user ${user.id} lacks access "${access}"`);
 }
 
-export function assertStore(user, storeId) {
+function assertStore(user, storeId) {
   if (!hasStore(user, storeId)) throw createPermissionError(`user ${user.id} is not assigned to store ${storeId}`);
 }
 

@@ -38,7 +38,7 @@ function buildLedgerSearchTerms(entry) {
 }
 
 /** The entry with the derived fields by which reports filter and search. */
-export function toLedgerDocument(entry) {
+function toLedgerDocument(entry) {
   return { ...entry, ...getReportFlags(entry), searchTerms: buildLedgerSearchTerms(entry) };
 }
 

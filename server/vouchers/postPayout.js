@@ -1,7 +1,7 @@
 import { sumAmounts } from '../../domain/money.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 
-export const MAX_VOUCHERS_PER_ENTRY = 200;
+const MAX_VOUCHERS_PER_ENTRY = 200;
 
 /**
  * Marks receivable vouchers of `context.store` as paid out and posts `payout` entries of bounded size.

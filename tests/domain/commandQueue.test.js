@@ -19,23 +19,23 @@ async function createDevice(testContext, { failures = {}, ...options } = {}) {
   }
   const clock = createFakeClock(1_000_000);
   const device = await createTestDevice(testContext, { clock, executeCommand, store: {}, user: {}, ...options });
-  const enqueue = (requestId, { sessionId = 's1', ...fields } = {}) =>
+  const enqueueCommand = (requestId, { sessionId = 's1', ...fields } = {}) =>
     device.commandQueue.enqueueCommand({ commandName: 'change', requestId, input: { sessionId }, ...fields });
-  return { ...device, clock, sentIds, enqueue };
+  return { ...device, clock, sentIds, enqueueCommand };
 }
 
 test('nothing is sent while offline', async (testContext) => {
-  const { enqueue, commandQueue, sentIds } = await createDevice(testContext);
-  await enqueue('a');
+  const { enqueueCommand, commandQueue, sentIds } = await createDevice(testContext);
+  await enqueueCommand('a');
   await commandQueue.replayCommands();
   assert.deepEqual(sentIds, []);
 });
 
 test('commands keep their order across a restart although the clock was set back', async (testContext) => {
-  const { enqueue, clock, storage } = await createDevice(testContext);
-  await enqueue('b');
+  const { enqueueCommand, clock, storage } = await createDevice(testContext);
+  await enqueueCommand('b');
   clock.advance(-600_000);
-  await enqueue('a');
+  await enqueueCommand('a');
   const restarted = await createDevice(testContext, { storage });
   await restarted.goOnline();
   assert.deepEqual(restarted.sentIds, ['b', 'a']);
@@ -43,9 +43,9 @@ test('commands keep their order across a restart although the clock was set back
 
 for (const reason of ['NETWORK_ERROR', 'TIMEOUT', 'STALE_TOKEN']) {
   test(`after ${reason} a command is retried before any later one`, async (testContext) => {
-    const { enqueue, goOnline, sentIds } = await createDevice(testContext, { failures: { a: [reason] } });
-    await enqueue('a');
-    await enqueue('b');
+    const { enqueueCommand, goOnline, sentIds } = await createDevice(testContext, { failures: { a: [reason] } });
+    await enqueueCommand('a');
+    await enqueueCommand('b');
     await goOnline();
     await goOnline();
     assert.deepEqual(sentIds, ['a', 'a', 'b']);
@@ -54,8 +54,8 @@ for (const reason of ['NETWORK_ERROR', 'TIMEOUT', 'STALE_TOKEN']) {
 
 test('a failed replay is retried by a timer', async (testContext) => {
   testContext.mock.timers.enable({ apis: ['setTimeout'] });
-  const { enqueue, goOnline, listStatuses } = await createDevice(testContext, { failures: { a: ['TIMEOUT'] } });
-  await enqueue('a');
+  const { enqueueCommand, goOnline, listStatuses } = await createDevice(testContext, { failures: { a: ['TIMEOUT'] } });
+  await enqueueCommand('a');
   await goOnline();
   testContext.mock.timers.tick(3000);
   await new Promise(setImmediate);
@@ -64,32 +64,34 @@ test('a failed replay is retried by a timer', async (testContext) => {
 
 test('a command that crashes the server three times is listed and the rest continue', async (testContext) => {
   const failures = { a: ['SERVER_ERROR', 'SERVER_ERROR', 'SERVER_ERROR'] };
-  const { enqueue, goOnline, listStatuses } = await createDevice(testContext, { failures });
-  await enqueue('a');
-  await enqueue('b');
+  const { enqueueCommand, goOnline, listStatuses } = await createDevice(testContext, { failures });
+  await enqueueCommand('a');
+  await enqueueCommand('b');
   for (let attempt = 0; attempt < 3; attempt += 1) await goOnline();
   assert.deepEqual(listStatuses(), ['rejected', 'acknowledged']);
 });
 
 test("a refused opening takes only its own bill's commands with it", async (testContext) => {
-  const { enqueue, goOnline, listStatuses } = await createDevice(testContext, { failures: { a: ['TABLE_OCCUPIED'] } });
-  await enqueue('a', { createsSession: true });
-  await enqueue('b', { sessionId: 's2' });
-  await enqueue('c');
+  const { enqueueCommand, goOnline, listStatuses } = await createDevice(testContext, {
+    failures: { a: ['TABLE_OCCUPIED'] },
+  });
+  await enqueueCommand('a', { createsSession: true });
+  await enqueueCommand('b', { sessionId: 's2' });
+  await enqueueCommand('c');
   await goOnline();
   assert.deepEqual(listStatuses(), ['rejected', 'acknowledged', 'rejected']);
 });
 
 test('a command that cannot be stored is not shown', async (testContext) => {
   const storage = { ...createMemoryStorage(), save: () => Promise.reject(new Error('storage is full')) };
-  const { enqueue, listStatuses } = await createDevice(testContext, { storage });
-  await assert.rejects(enqueue('a'), /storage is full/);
+  const { enqueueCommand, listStatuses } = await createDevice(testContext, { storage });
+  await assert.rejects(enqueueCommand('a'), /storage is full/);
   assert.deepEqual(listStatuses(), []);
 });
 
 test('a stopped queue sends nothing', async (testContext) => {
-  const { enqueue, goOnline, commandQueue, sentIds } = await createDevice(testContext);
-  await enqueue('a');
+  const { enqueueCommand, goOnline, commandQueue, sentIds } = await createDevice(testContext);
+  await enqueueCommand('a');
   commandQueue.stop();
   await goOnline();
   assert.deepEqual(sentIds, []);
@@ -97,7 +99,7 @@ test('a stopped queue sends nothing', async (testContext) => {
 
 test('a tab does not send a command that another tab discarded', async (testContext) => {
   const firstTab = await createDevice(testContext);
-  await firstTab.enqueue('a');
+  await firstTab.enqueueCommand('a');
   const secondTab = await createDevice(testContext, { storage: firstTab.storage });
   await firstTab.commandLog.remove('a');
   await secondTab.goOnline();
@@ -105,8 +107,8 @@ test('a tab does not send a command that another tab discarded', async (testCont
 });
 
 test('an update does not restore a command that another tab removed', async (testContext) => {
-  const { enqueue, storage, commandLog } = await createDevice(testContext);
-  await enqueue('a');
+  const { enqueueCommand, storage, commandLog } = await createDevice(testContext);
+  await enqueueCommand('a');
   await storage.remove('a');
   await commandLog.update('a', { status: 'acknowledged' });
   assert.deepEqual(await storage.loadAll(), {});
@@ -115,9 +117,9 @@ test('an update does not restore a command that another tab removed', async (tes
 test("a tab sends another tab's earlier command before its own", async (testContext) => {
   const firstTab = await createDevice(testContext);
   const secondTab = await createDevice(testContext, { storage: firstTab.storage });
-  await firstTab.enqueue('a');
+  await firstTab.enqueueCommand('a');
   secondTab.clock.advance(1000);
-  await secondTab.enqueue('b');
+  await secondTab.enqueueCommand('b');
   await secondTab.goOnline();
   assert.deepEqual(secondTab.sentIds, ['a', 'b']);
 });

@@ -16,8 +16,8 @@ import { addGoods, openRetailSession, openTable } from '../support/sessionFixtur
 
 const RACE_SIZE = 20;
 
-const card = (amount) => ({ method: 'member_card', amount });
-const voucher = (amount, voucherCode = 'MT100') => ({ method: 'voucher', amount, voucherCode });
+const buildCardPayment = (amount) => ({ method: 'member_card', amount });
+const buildVoucherPayment = (amount, voucherCode = 'MT100') => ({ method: 'voucher', amount, voucherCode });
 
 function createMemberBill({ minutes, ...memberOptions }) {
   return createPlayedBill({
@@ -55,7 +55,11 @@ async function createPackageBill(minutes) {
 test('a bill splits across cash, card and voucher', async () => {
   const { chain, sessionId, memberId } = await createMemberBill({ balance: '80' });
   await addVoucher(chain);
-  await settleWith(chain, sessionId, [{ method: 'cash', amount: '40.00' }, card('50.00'), voucher('10.00', 'mt-100')]);
+  await settleWith(chain, sessionId, [
+    { method: 'cash', amount: '40.00' },
+    buildCardPayment('50.00'),
+    buildVoucherPayment('10.00', 'mt-100'),
+  ]);
   const { balance, points } = await getMember(chain, memberId);
   assert.deepEqual([balance, points], ['30.00', 90]);
   assert.equal((await chain.documents.get('vouchers/MT100')).status, 'redeemed');
@@ -64,7 +68,7 @@ test('a bill splits across cash, card and voucher', async () => {
 
 test('a card payment above the balance is refused with the balance', async () => {
   const { chain, sessionId } = await createMemberBill({ minutes: 35, balance: '30' });
-  await assert.rejects(settleWith(chain, sessionId, [card('35.00')]), {
+  await assert.rejects(settleWith(chain, sessionId, [buildCardPayment('35.00')]), {
     reason: 'INSUFFICIENT_BALANCE',
     values: { amountDue: '35.00', balance: '30.00' },
   });
@@ -72,19 +76,22 @@ test('a card payment above the balance is refused with the balance', async () =>
 
 test('a card payment needs a member on the bill', async () => {
   const { chain, sessionId } = await createPlayedBill();
-  await assertRefused(settleWith(chain, sessionId, [card('100.00')]), 'MEMBER_REQUIRED');
+  await assertRefused(settleWith(chain, sessionId, [buildCardPayment('100.00')]), 'MEMBER_REQUIRED');
 });
 
 test("a card payment needs the member's PIN when one is set", async () => {
   const { chain, sessionId } = await createMemberBill({ balance: '100', pin: '482913' });
-  await assertRefused(settleWith(chain, sessionId, [card('100.00')]), 'PIN_REQUIRED');
-  await assertRefused(settleWith(chain, sessionId, [card('100.00')], { pin: '000000' }), 'WRONG_PIN');
-  assert.equal((await settleWith(chain, sessionId, [card('100.00')], { pin: '482913' })).amountDue, '100.00');
+  await assertRefused(settleWith(chain, sessionId, [buildCardPayment('100.00')]), 'PIN_REQUIRED');
+  await assertRefused(settleWith(chain, sessionId, [buildCardPayment('100.00')], { pin: '000000' }), 'WRONG_PIN');
+  assert.equal(
+    (await settleWith(chain, sessionId, [buildCardPayment('100.00')], { pin: '482913' })).amountDue,
+    '100.00',
+  );
 });
 
 test('a retried card settlement gives one receipt and one card change', async () => {
   const { chain, sessionId, memberId } = await createMemberBill({ minutes: 40, balance: '100' });
-  const input = { ...(await quoteSession(chain, sessionId)), payments: [card('40.00')] };
+  const input = { ...(await quoteSession(chain, sessionId)), payments: [buildCardPayment('40.00')] };
   const first = await chain.cashier.execute('settleSession', input, { requestId: 'lost-reply' });
   chain.clock.advance(30 * MINUTE_MS);
   assert.deepEqual(await chain.cashier.execute('settleSession', input, { requestId: 'lost-reply' }), first);
@@ -104,8 +111,8 @@ test('of two stores that charge 40.00 to a balance of 50.00 together, one succee
     memberId,
   });
   const successCount = await countSuccesses([
-    settleWith(chain, sessionId, [card('40.00')]),
-    settleWith(chain, otherSessionId, [card('40.00')], otherStore),
+    settleWith(chain, sessionId, [buildCardPayment('40.00')]),
+    settleWith(chain, otherSessionId, [buildCardPayment('40.00')], otherStore),
   ]);
   assert.deepEqual([successCount, (await getMember(chain, memberId)).balance], [1, '10.00']);
 });
@@ -129,7 +136,7 @@ test('a removed coupon is not spent', async () => {
 test('a refused settlement leaves its voucher unused', async () => {
   const { chain, sessionId } = await createPlayedBill();
   await addVoucher(chain);
-  await assertRefused(settleWith(chain, sessionId, [voucher('10.00')]), 'PAYMENT_MISMATCH');
+  await assertRefused(settleWith(chain, sessionId, [buildVoucherPayment('10.00')]), 'PAYMENT_MISMATCH');
   assert.equal((await chain.documents.get('vouchers/MT100')).status, 'unused');
 });
 
@@ -137,19 +144,19 @@ test('one voucher cannot pay twice on one bill', async () => {
   const { chain, sessionId } = await createPlayedBill({ minutes: 20 });
   await addVoucher(chain);
   await assertRefused(
-    settleWith(chain, sessionId, [voucher('10.00'), voucher('10.00', 'mt 100')]),
+    settleWith(chain, sessionId, [buildVoucherPayment('10.00'), buildVoucherPayment('10.00', 'mt 100')]),
     'DUPLICATE_VOUCHER',
   );
 });
 
 test('a two-hour voucher leaves nothing more to pay after 2:00', async () => {
   const { chain, sessionId } = await createPackageBill(120);
-  assert.equal((await settleWith(chain, sessionId, [voucher('99.00')])).amountDue, '99.00');
+  assert.equal((await settleWith(chain, sessionId, [buildVoucherPayment('99.00')])).amountDue, '99.00');
 });
 
 test('a two-hour voucher leaves 20.00 to pay after 2:15 at 80.00 an hour', async () => {
   const { chain, sessionId } = await createPackageBill(135);
-  await settleWith(chain, sessionId, [voucher('99.00'), { method: 'cash', amount: '20.00' }]);
+  await settleWith(chain, sessionId, [buildVoucherPayment('99.00'), { method: 'cash', amount: '20.00' }]);
   assert.equal((await getSession(chain, sessionId)).receipt.amountDue, '119.00');
 });
 
@@ -157,7 +164,7 @@ test('raced 20 ways, one voucher is spent once', async () => {
   const chain = await createTestChain({ tableCount: RACE_SIZE });
   await addVoucher(chain, { faceValue: '40' });
   const sessionIds = await openRaceTables(chain);
-  assert.equal(await countSuccesses(sessionIds.map((id) => settleWith(chain, id, [voucher('40.00')]))), 1);
+  assert.equal(await countSuccesses(sessionIds.map((id) => settleWith(chain, id, [buildVoucherPayment('40.00')]))), 1);
   assert.equal((await getDailySummary(chain)).totals.transactionCount, 1);
 });
 
@@ -176,7 +183,7 @@ test('raced 20 ways, one balance is spent once', async () => {
   const chain = await createTestChain({ tableCount: RACE_SIZE });
   const memberId = await createMember(chain, { balance: '50' });
   const sessionIds = await openRaceTables(chain, { memberId });
-  assert.equal(await countSuccesses(sessionIds.map((id) => settleWith(chain, id, [card('40.00')]))), 1);
+  assert.equal(await countSuccesses(sessionIds.map((id) => settleWith(chain, id, [buildCardPayment('40.00')]))), 1);
   assert.equal((await getMember(chain, memberId)).balance, '10.00');
 });
 

@@ -16,8 +16,8 @@ import { quoteSession, settleInCash, settleWith } from '../support/checkoutFixtu
 import { createTestChain, TEST_DATE, TEST_START_TIME } from '../support/createTestChain.js';
 import { addGoods, changeSession, openRetailSession, openTable } from '../support/sessionFixtures.js';
 
-const cash = (amount) => ({ method: 'cash', amount });
-const mobile = (amount) => ({ method: 'mobile', amount });
+const buildCashPayment = (amount) => ({ method: 'cash', amount });
+const buildMobilePayment = (amount) => ({ method: 'mobile', amount });
 
 test('settling writes the receipt and frees the table', async () => {
   const { chain, sessionId } = await createPlayedBill({ minutes: 30 });
@@ -30,7 +30,7 @@ test('settling writes the receipt and frees the table', async () => {
 
 test('the order lines and payments are kept as subcollections', async () => {
   const { chain, sessionId } = await createGoodsBill({ price: '8.00', qty: 2 });
-  await settleWith(chain, sessionId, [{ ...mobile('16.00'), reference: ' 4417 ' }]);
+  await settleWith(chain, sessionId, [{ ...buildMobilePayment('16.00'), reference: ' 4417 ' }]);
   const [goodsLine] = await listByKind(chain, `sessions/${sessionId}/orderLines`, 'goods');
   const [payment] = await chain.documents.list({ path: `sessions/${sessionId}/payments` });
   assert.deepEqual([goodsLine.qty, goodsLine.unitPrice, goodsLine.amount], [2, '8.00', '16.00']);
@@ -40,7 +40,7 @@ test('the order lines and payments are kept as subcollections', async () => {
 test('three payments of 33.33 do not settle 100.00, and nothing is written', async () => {
   const { chain, sessionId } = await createPlayedBill();
   await assertRefused(
-    settleWith(chain, sessionId, [cash('33.33'), cash('33.33'), mobile('33.33')]),
+    settleWith(chain, sessionId, [buildCashPayment('33.33'), buildCashPayment('33.33'), buildMobilePayment('33.33')]),
     'PAYMENT_MISMATCH',
   );
   assert.equal((await getSession(chain, sessionId)).status, 'open');
@@ -49,13 +49,19 @@ test('three payments of 33.33 do not settle 100.00, and nothing is written', asy
 
 test('33.34, 33.33 and 33.33 settle 100.00', async () => {
   const { chain, sessionId } = await createPlayedBill();
-  await settleWith(chain, sessionId, [cash('33.34'), cash('33.33'), mobile('33.33')]);
+  await settleWith(chain, sessionId, [
+    buildCashPayment('33.34'),
+    buildCashPayment('33.33'),
+    buildMobilePayment('33.33'),
+  ]);
   assert.equal((await getDailySummary(chain)).totals.revenueCents, 10000);
 });
 
 test('change is on the receipt and never counts as cash revenue', async () => {
   const { chain, sessionId } = await createPlayedBill({ minutes: 97 });
-  const { change } = await settleWith(chain, sessionId, [mobile('50.00'), cash('47.00')], { cashTendered: '50.00' });
+  const { change } = await settleWith(chain, sessionId, [buildMobilePayment('50.00'), buildCashPayment('47.00')], {
+    cashTendered: '50.00',
+  });
   assert.equal(change, '3.00');
   assert.deepEqual((await getDailySummary(chain)).byMethod, {
     cash: { revenueCents: 4700 },
@@ -65,13 +71,19 @@ test('change is on the receipt and never counts as cash revenue', async () => {
 
 test('cash tendered below the cash payment is refused', async () => {
   const { chain, sessionId } = await createPlayedBill();
-  await assertRefused(settleWith(chain, sessionId, [cash('100.00')], { cashTendered: '99' }), 'CASH_TENDERED_TOO_LOW');
+  await assertRefused(
+    settleWith(chain, sessionId, [buildCashPayment('100.00')], { cashTendered: '99' }),
+    'CASH_TENDERED_TOO_LOW',
+  );
 });
 
 test('a negative, zero or malformed payment is refused', async () => {
   const { chain, sessionId } = await createPlayedBill();
   for (const amount of ['-20.00', '0.00', '20', 'NaN', '1e2']) {
-    await assertRefused(settleWith(chain, sessionId, [cash('100.00'), mobile(amount)]), 'INVALID_AMOUNT');
+    await assertRefused(
+      settleWith(chain, sessionId, [buildCashPayment('100.00'), buildMobilePayment(amount)]),
+      'INVALID_AMOUNT',
+    );
   }
 });
 
@@ -100,7 +112,7 @@ test("a sale is dated by its store's time zone", async () => {
 
 test('of two devices that settle one bill together, the second is told that it is settled', async () => {
   const { chain, sessionId } = await createPlayedBill({ minutes: 60 });
-  const input = { ...(await quoteSession(chain, sessionId)), payments: [cash('60.00')] };
+  const input = { ...(await quoteSession(chain, sessionId)), payments: [buildCashPayment('60.00')] };
   const outcomes = await Promise.allSettled(
     [chain.cashier, chain.manager].map((actor) => actor.execute('settleSession', input)),
   );
@@ -112,7 +124,7 @@ test('a line added after the quote is answered with the new amount', async () =>
   const { chain, sessionId } = await createPlayedBill({ minutes: 60 });
   const quote = await quoteSession(chain, sessionId);
   await addGoods(chain, sessionId, { price: '8.00' });
-  await assert.rejects(chain.cashier.execute('settleSession', { ...quote, payments: [cash('60.00')] }), {
+  await assert.rejects(chain.cashier.execute('settleSession', { ...quote, payments: [buildCashPayment('60.00')] }), {
     reason: 'AMOUNT_CHANGED',
     values: { amountDue: '68.00' },
   });
@@ -122,7 +134,10 @@ test('the amount holds still for five minutes after the quote', async () => {
   const { chain, sessionId } = await createPlayedBill({ minutes: 60 });
   const quote = await quoteSession(chain, sessionId);
   chain.clock.advance(5 * MINUTE_MS);
-  const { amountDue } = await chain.cashier.execute('settleSession', { ...quote, payments: [cash('60.00')] });
+  const { amountDue } = await chain.cashier.execute('settleSession', {
+    ...quote,
+    payments: [buildCashPayment('60.00')],
+  });
   assert.equal(amountDue, '60.00');
 });
 
@@ -130,7 +145,7 @@ test('an endedAt older than five minutes, or in the future, is refused', async (
   const { chain, sessionId } = await createPlayedBill({ minutes: 60 });
   const now = chain.clock.getTime();
   for (const endedAt of [now - 5 * MINUTE_MS - 1, now + 10 * MINUTE_MS]) {
-    await assertRefused(settleWith(chain, sessionId, [cash('60.00')], { endedAt }), 'QUOTE_EXPIRED');
+    await assertRefused(settleWith(chain, sessionId, [buildCashPayment('60.00')], { endedAt }), 'QUOTE_EXPIRED');
   }
 });
 
@@ -182,5 +197,5 @@ test('a coach may not settle', async () => {
 test("another store's manager cannot settle the bill as one of their own", async () => {
   const { chain, sessionId } = await createPlayedBill();
   const options = { actor: chain.otherManager, storeId: chain.otherStoreId };
-  await assertRefused(settleWith(chain, sessionId, [cash('100.00')], options), 'NOT_FOUND');
+  await assertRefused(settleWith(chain, sessionId, [buildCashPayment('100.00')], options), 'NOT_FOUND');
 });

@@ -69,16 +69,18 @@ function listMalformedInputs(input) {
   return Object.keys(input).flatMap((name) => MALFORMED_VALUES.map((value) => ({ ...input, [name]: value })));
 }
 
-function testMalformedInput({ schema, maxBytes = MAX_REQUEST_BYTES }, input, call) {
+function testMalformedInput({ schema, maxBytes = MAX_REQUEST_BYTES }, input, callOperation) {
   test('refuses an input that is not an object', () =>
-    assert.rejects(call(chain.owner, 'text'), { reason: 'INVALID_INPUT' }));
+    assert.rejects(callOperation(chain.owner, 'text'), { reason: 'INVALID_INPUT' }));
 
   test('refuses an oversized input', () =>
-    assert.rejects(call(chain.owner, { ...input, padding: 'x'.repeat(maxBytes) }), { reason: 'REQUEST_TOO_LARGE' }));
+    assert.rejects(callOperation(chain.owner, { ...input, padding: 'x'.repeat(maxBytes) }), {
+      reason: 'REQUEST_TOO_LARGE',
+    }));
 
   for (const name of Object.keys(input).filter((fieldName) => fieldName.endsWith('Id'))) {
     test(`refuses a path as ${name}`, () =>
-      assert.rejects(call(chain.owner, { ...input, [name]: '../users/x' }), { reason: 'INVALID_INPUT' }));
+      assert.rejects(callOperation(chain.owner, { ...input, [name]: '../users/x' }), { reason: 'INVALID_INPUT' }));
   }
 
   test('validates a malformed value in any field without crashing', async () => {
@@ -91,8 +93,8 @@ function testMalformedInput({ schema, maxBytes = MAX_REQUEST_BYTES }, input, cal
   });
 }
 
-function testStaffAccess({ access, schema }, input, call, isCommand) {
-  const expectDenied = (actor) => assert.rejects(call(actor, input), { reason: 'PERMISSION_DENIED' });
+function testStaffAccess({ access, schema }, input, callOperation, isCommand) {
+  const expectDenied = (actor) => assert.rejects(callOperation(actor, input), { reason: 'PERMISSION_DENIED' });
   test('refuses an account that is not staff', () => expectDenied(accountActor));
   test('refuses a deactivated user', () => expectDenied(deactivatedUser));
 
@@ -107,7 +109,7 @@ function testStaffAccess({ access, schema }, input, call, isCommand) {
   if (STORE_RECORD_FIELDS.some((name) => input[name])) {
     test("keeps a store's records from a user who names their own store", async () => {
       const disguisedInput = buildSampleInput(schema, { ...records, storeId: chain.otherStoreId });
-      const result = await getResultOrNull(() => call(otherStoreUser, disguisedInput));
+      const result = await getResultOrNull(() => callOperation(otherStoreUser, disguisedInput));
       if (isCommand) assert.equal(result, null);
       else assert.doesNotMatch(JSON.stringify(result), new RegExp(`${MARKER}|${chain.cashier.name}`));
     });
@@ -115,13 +117,13 @@ function testStaffAccess({ access, schema }, input, call, isCommand) {
 
   if (input.storeId) {
     test('refuses the owner of another chain', () =>
-      assert.rejects(call(otherChain.owner, input), { reason: 'NOT_FOUND' }));
+      assert.rejects(callOperation(otherChain.owner, input), { reason: 'NOT_FOUND' }));
   }
 
   test("shows the owner of another chain none of this chain's records", async () => {
     const { chainId, storeId } = otherChain;
     const disguisedInput = buildSampleInput(schema, { ...records, chainId, storeId, storeIds: [storeId] });
-    const result = await getResultOrNull(() => call(otherChain.owner, disguisedInput));
+    const result = await getResultOrNull(() => callOperation(otherChain.owner, disguisedInput));
     assert.doesNotMatch(JSON.stringify(result), new RegExp(MARKER));
   });
 }
@@ -129,18 +131,21 @@ function testStaffAccess({ access, schema }, input, call, isCommand) {
 function testOperation(name, definition, methodName) {
   const { access, schema } = definition;
   const input = buildSampleInput(schema, records);
-  const call = (actor, callInput) => actor[methodName](name, callInput);
+  const callOperation = (actor, callInput) => actor[methodName](name, callInput);
 
-  test('refuses a signed-out caller', () => assert.rejects(call(signedOutActor, input), { reason: 'UNAUTHENTICATED' }));
-  testMalformedInput(definition, input, call);
+  test('refuses a signed-out caller', () =>
+    assert.rejects(callOperation(signedOutActor, input), { reason: 'UNAUTHENTICATED' }));
+  testMalformedInput(definition, input, callOperation);
   if (access === ACCESS.member) {
     test('refuses an account that is no member', () =>
-      assert.rejects(call(chain.owner, input), { reason: 'PERMISSION_DENIED' }));
+      assert.rejects(callOperation(chain.owner, input), { reason: 'PERMISSION_DENIED' }));
   } else if (access !== ACCESS.account) {
-    testStaffAccess(definition, input, call, methodName === 'execute');
+    testStaffAccess(definition, input, callOperation, methodName === 'execute');
   }
   test('answers or refuses a well-formed input without crashing', () =>
-    assert.doesNotReject(getResultOrNull(() => call(scratchChain.owner, buildSampleInput(schema, scratchRecords)))));
+    assert.doesNotReject(
+      getResultOrNull(() => callOperation(scratchChain.owner, buildSampleInput(schema, scratchRecords))),
+    ));
 }
 
 const initialAuditLog = await chain.documents.list({ path: 'auditLog' });

@@ -1,8 +1,8 @@
 import { settleInCash } from './checkoutFixtures.js';
 import { addGoods, openRetailSession } from './sessionFixtures.js';
 
-export const DECEMBER_EVENING = Date.parse('2026-12-20T20:00:00+08:00');
-export const JANUARY_AFTERNOON = Date.parse('2027-01-08T14:00:00+08:00');
+const DECEMBER_EVENING = Date.parse('2026-12-20T20:00:00+08:00');
+const JANUARY_AFTERNOON = Date.parse('2027-01-08T14:00:00+08:00');
 export const SHARES = [
   { name: 'Partners', percent: '70' },
   { name: 'Reserve', percent: '30' },

@@ -17,7 +17,7 @@ const CHROMIUM_FLAGS = [
 ];
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchChromium() {
+function launchChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),
   );

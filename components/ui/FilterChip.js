@@ -1,23 +1,23 @@
 import { useState } from 'react';
-import { Chip } from '../ui/Chip';
-import { OptionSheet } from '../ui/OptionSheet';
+import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
 
-/** A chip that picks one of `options`, or `anyLabel` for no filter, whose value is null. */
-export function FilterChip({ title, anyLabel, icon, options, value, onChange }) {
+/** A chip that picks one of `options`, or with `anyLabel` no filter, whose value is null. */
+export function FilterChip({ title, emptyLabel = title, anyLabel, icon, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Chip
         icon={icon}
         trailingIcon="chevron-down"
-        label={options.find((option) => option.value === value)?.label ?? title}
+        label={options.find((option) => option.value === value)?.label ?? emptyLabel}
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
           title={title}
-          options={[{ value: null, label: anyLabel }, ...options]}
+          options={anyLabel ? [{ value: null, label: anyLabel }, ...options] : options}
           value={value}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

@@ -3,7 +3,7 @@ import { useFeedback } from './useFeedback';
 import { useCommandForm } from './useForm';
 
 /** A `useCommandForm` that, once its command succeeds, shows `successMessage` ("Saved" by default) and calls `onClose`. */
-export function useSheetForm({ successMessage, onClose, ...formOptions }) {
+export function useSaveForm({ successMessage, onClose, ...formOptions }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   return useCommandForm({
