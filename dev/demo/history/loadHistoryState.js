@@ -33,6 +33,7 @@ export async function loadHistoryState(demo) {
   const inactiveMembers = riversideMembers.slice(FEATURED_MEMBER_COUNT, FEATURED_MEMBER_COUNT + INACTIVE_MEMBER_COUNT);
   return {
     services,
+    chain: await reader.get(''),
     now,
     documents: createBatchWriter(services.firestore, chainId),
     random: createRandom(RANDOM_SEED),

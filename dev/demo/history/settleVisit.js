@@ -3,8 +3,8 @@ import { calculateSessionTotals } from '../../../domain/sessions/sessionTotals.j
 import { DAY_MS, MINUTE_MS } from '../../../domain/time.js';
 import { buildStatusFields, buildVoucher } from '../../../domain/vouchers/voucher.js';
 import { writeSettlementRecords } from '../../../server/checkout/settlementRecords.js';
+import { applyMemberSettlement } from '../../../server/members/memberSettlement.js';
 import { addDiscount, buildVisitSession } from './buildVisitSession.js';
-import { creditMemberVisit } from './creditMemberVisit.js';
 import { postReversedSettlement, writeBill } from './writeBill.js';
 
 // Cards keep this much, so that every member with a balance can still pay by card in the demo.
@@ -47,10 +47,10 @@ function drawPayments(history, context, { sessionId, amountDue, member }) {
 }
 
 /** Builds the session of `visit` and settles it into `history.documents`. */
-export function settleVisit(history, visit) {
-  const { documents, services, tiers, random } = history;
+export async function settleVisit(history, visit) {
+  const { documents, services, chain, random } = history;
   const { store, cashier, supervisor, member, businessDate, endedAt } = visit;
-  const context = { documents, services, store, user: cashier, now: endedAt + MINUTE_MS };
+  const context = { documents, services, chain, store, user: cashier, now: endedAt + MINUTE_MS };
   let session = buildVisitSession(history, visit);
 
   if (!session.discount && random.chance(0.005)) {
@@ -62,8 +62,7 @@ export function settleVisit(history, visit) {
 
   const { amountDue } = calculateSessionTotals(session, endedAt);
   const payments = drawPayments(history, context, { sessionId: session.id, amountDue, member });
-  const memberSettlement =
-    member && creditMemberVisit(context, { member, tiers, session, amountDue, payments, businessDate });
+  const memberSettlement = await applyMemberSettlement(context, { member, session, amountDue, payments, businessDate });
   const settledSession = writeBill(context, session, { businessDate, payments, memberSettlement });
   if (history.now - endedAt < SETTLEMENT_RECORD_AGE_MS) {
     writeSettlementRecords(context, settledSession, { ledgerEntryId: settledSession.receipt.ledgerEntryId });

@@ -77,7 +77,7 @@ export async function seedHistory(demo) {
   for (const date of listDates(addDays(today, -HISTORY_DAY_COUNT), today)) {
     if (getWeekday(date) === PAYOUT_WEEKDAY && date < today) postWeeklyPayouts(history, date);
     for (const visit of listEndedVisits(history, date, countDays(date, today))) {
-      settleVisit(history, {
+      await settleVisit(history, {
         ...visit,
         businessDate: date,
         cashier: history.random.pick(visit.cashiers),
