@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createOwnerActor } from '../server/createActor.js';
+import { pressButton } from '../scripts/support/sceneSteps.js';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const fillField = (page, label, text) => page.getByLabel(label, { exact: true }).last().fill(text);
 
 function createEmail() {

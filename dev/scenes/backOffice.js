@@ -1,4 +1,4 @@
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+import { pressButton } from '../scripts/support/sceneSteps.js';
 
 async function inviteCashier({ staff, stores }) {
   const invitation = { name: 'Zhao Min', identifier: 'zhao.min@baize.test', roleId: 'cashier' };

@@ -1,8 +1,5 @@
 import { queryStoreTables } from '../../domain/queries/core.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { pressButton } from '../scripts/support/sceneSteps.js';
 
 async function findByField(demo, path, field, value) {
   return (await demo.documents.list({ path })).find((document) => document[field] === value);

@@ -1,10 +1,7 @@
 import { createSampleChain } from '../server/createSampleChain.js';
+import { pressButton } from '../scripts/support/sceneSteps.js';
 
 const CACHE_WARM_UP_MS = 1500;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function defineScene(name, buttonNames, options) {
   async function pressButtons(page) {

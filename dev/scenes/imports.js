@@ -1,20 +1,20 @@
 import { queryReceivableVouchers } from '../../domain/queries/vouchers.js';
+import { pressButton } from '../scripts/support/sceneSteps.js';
 
 const GOODS_TEXT =
   'Name,Category,Price,Member price\nLemon tea,Drinks,9,8\nCue repair,Cues,variable,\nGlove,Cues,10,11';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function chooseFile(page, name, text) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a file', { exact: true }),
+  ]);
   await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 async function previewFile(page, name, text) {
   await chooseFile(page, name, text);
-  await pressButton(page, 'Preview');
+  await pressButton(page, 'Preview', { exact: true });
   await page.getByRole('button', { name: /^Import \d/ }).waitFor();
 }
 
@@ -34,7 +34,7 @@ async function importMembers(page, memberCount) {
   const rows = Array.from({ length: memberCount }, (_, index) => `Guest ${index + 1},${firstPhone + index}`);
   await previewFile(page, 'members.csv', ['Name,Phone', 'Zhao Min,1380', ...rows].join('\n'));
   await pressButton(page, /^Import \d/);
-  await pressButton(page, 'Start the import');
+  await pressButton(page, 'Start the import', { exact: true });
 }
 
 const goods = { login: 'manager', route: '/imports?kind=goods' };

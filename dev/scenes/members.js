@@ -1,16 +1,12 @@
 import { getMemberPhonePath } from '../../server/members/writeNewMember.js';
 import { DEMO_MEMBERS } from '../demo/demoMembers.js';
+import { pressButtons } from '../scripts/support/sceneSteps.js';
 
 async function getMemberRoute({ documents }) {
   return `/member/${(await documents.get(getMemberPhonePath(DEMO_MEMBERS[0].phone))).memberId}`;
 }
 
 /** A `prepare` step that presses the named buttons in turn. */
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
-  };
-}
 
 function defineListScene(name, prepare, options) {
   return { name: `members-${name}`, login: 'manager', route: '/members', prepare, ...options };

@@ -1,11 +1,7 @@
 import { addMonths, getMonth, getStoreDate } from '../../domain/time.js';
+import { pressButtonsContaining } from '../scripts/support/sceneSteps.js';
 
 /** A `prepare` step that presses the last button with each name, in order. */
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 function getLastMonth({ stores, now }) {
   return addMonths(getMonth(getStoreDate(stores.riverside, now)), -1);
@@ -20,7 +16,7 @@ async function scrollToEnd(page, text) {
 async function openClosedDay(page, { documents, stores }) {
   const closes = await documents.list({ path: 'dailyCloses', orderBy: [['date', 'desc']], limit: 9 });
   const { date } = closes.find(({ storeId }) => storeId === stores.riverside.id);
-  await pressButtons('Choose a day')(page);
+  await pressButtonsContaining('Choose a day')(page);
   await page.locator(`[data-testid$="day_${date}"]`).click();
 }
 
@@ -36,9 +32,9 @@ const dailyClose = { login: 'manager', route: '/daily-close' };
 export const scenes = [
   { name: 'attendance', ...attendance },
   { name: 'attendance-shifts', ...attendance, prepare: (page) => scrollToEnd(page, 'Shifts') },
-  { name: 'attendance-shift', ...attendance, prepare: pressButtons(/On shift since/) },
-  { name: 'attendance-correction', ...attendance, prepare: pressButtons('Correct a punch', 'Send request') },
-  { name: 'attendance-leave', ...attendance, prepare: pressButtons('Request leave') },
+  { name: 'attendance-shift', ...attendance, prepare: pressButtonsContaining(/On shift since/) },
+  { name: 'attendance-correction', ...attendance, prepare: pressButtonsContaining('Correct a punch', 'Send request') },
+  { name: 'attendance-leave', ...attendance, prepare: pressButtonsContaining('Request leave') },
   {
     name: 'attendance-requests',
     ...attendance,
@@ -46,39 +42,39 @@ export const scenes = [
   },
   { name: 'attendance-empty', login: 'owner', route: '/attendance' },
   { name: 'attendance-team', ...team },
-  { name: 'attendance-team-wide', ...team, width: 1280, prepare: pressButtons(/^Sun Hao/) },
+  { name: 'attendance-team-wide', ...team, width: 1280, prepare: pressButtonsContaining(/^Sun Hao/) },
   {
     name: 'attendance-review',
     login: 'manager',
     route: '/approvals',
-    prepare: pressButtons(/Sun Hao.*Punch correction/s),
+    prepare: pressButtonsContaining(/Sun Hao.*Punch correction/s),
   },
 
   { name: 'pay-payroll', ...payroll },
-  { name: 'pay-payroll-ready', ...payroll, prepare: pressButtons('Previous month') },
-  { name: 'pay-payroll-finalise', ...payroll, prepare: pressButtons('Previous month', /^Finalise/) },
-  { name: 'pay-payroll-resolve', ...payroll, prepare: pressButtons(/no clock-out/) },
-  { name: 'pay-payroll-wide', ...payroll, width: 1280, prepare: pressButtons('Previous month', /Lin Feng/) },
+  { name: 'pay-payroll-ready', ...payroll, prepare: pressButtonsContaining('Previous month') },
+  { name: 'pay-payroll-finalise', ...payroll, prepare: pressButtonsContaining('Previous month', /^Finalise/) },
+  { name: 'pay-payroll-resolve', ...payroll, prepare: pressButtonsContaining(/no clock-out/) },
+  { name: 'pay-payroll-wide', ...payroll, width: 1280, prepare: pressButtonsContaining('Previous month', /Lin Feng/) },
   { name: 'pay-payslip', ...payslip },
-  { name: 'pay-payslip-services', ...payslip, prepare: pressButtons(/services/) },
-  { name: 'pay-payslip-deduction', ...payslip, prepare: pressButtons('Add deduction') },
+  { name: 'pay-payslip-services', ...payslip, prepare: pressButtonsContaining(/services/) },
+  { name: 'pay-payslip-deduction', ...payslip, prepare: pressButtonsContaining('Add deduction') },
   { name: 'pay-mine', login: 'secondCoach', route: '/my-pay' },
   { name: 'pay-mine-empty', login: 'coach', route: '/my-pay?month=2020-01' },
   { name: 'pay-settings', ...paySettings },
-  { name: 'pay-settings-base', ...paySettings, prepare: pressButtons('Change base pay') },
-  { name: 'pay-settings-price', ...coachSettings, prepare: pressButtons(/^Coach price/) },
-  { name: 'pay-settings-rule', ...coachSettings, prepare: pressButtons(/^Commission/) },
+  { name: 'pay-settings-base', ...paySettings, prepare: pressButtonsContaining('Change base pay') },
+  { name: 'pay-settings-price', ...coachSettings, prepare: pressButtonsContaining(/^Coach price/) },
+  { name: 'pay-settings-rule', ...coachSettings, prepare: pressButtonsContaining(/^Commission/) },
 
   { name: 'closing-cash', ...cashShift },
-  { name: 'closing-cash-pay-out', ...cashShift, prepare: pressButtons('Pay out') },
-  { name: 'closing-cash-count', ...cashShift, prepare: pressButtons('Count and hand over') },
-  { name: 'closing-cash-counted', ...cashShift, prepare: pressButtons(/short/) },
+  { name: 'closing-cash-pay-out', ...cashShift, prepare: pressButtonsContaining('Pay out') },
+  { name: 'closing-cash-count', ...cashShift, prepare: pressButtonsContaining('Count and hand over') },
+  { name: 'closing-cash-counted', ...cashShift, prepare: pressButtonsContaining(/short/) },
   { name: 'closing-cash-empty', login: 'areaManager', route: '/cash-shift' },
   { name: 'closing-day', ...dailyClose },
   { name: 'closing-day-end', ...dailyClose, prepare: (page) => scrollToEnd(page, 'Exceptions by staff') },
-  { name: 'closing-day-exceptions', ...dailyClose, prepare: pressButtons(/Pay-out/) },
-  { name: 'closing-day-confirm', ...dailyClose, prepare: pressButtons(/^Close \w/) },
-  { name: 'closing-day-calendar', ...dailyClose, prepare: pressButtons('Choose a day') },
+  { name: 'closing-day-exceptions', ...dailyClose, prepare: pressButtonsContaining(/Pay-out/) },
+  { name: 'closing-day-confirm', ...dailyClose, prepare: pressButtonsContaining(/^Close \w/) },
+  { name: 'closing-day-calendar', ...dailyClose, prepare: pressButtonsContaining('Choose a day') },
   { name: 'closing-day-closed', login: 'owner', route: '/daily-close', prepare: openClosedDay },
   { name: 'closing-day-wide', ...dailyClose, width: 1280 },
 ];

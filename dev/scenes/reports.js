@@ -1,12 +1,9 @@
 import { addDays, getStoreDate } from '../../domain/time.js';
-
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name }).last().click();
-}
+import { pressButtonsContaining } from '../scripts/support/sceneSteps.js';
 
 async function selectAllStores(page) {
-  await pressButton(/^Switch store/)(page);
-  await pressButton('All stores')(page);
+  await pressButtonsContaining(/^Switch store/)(page);
+  await pressButtonsContaining('All stores')(page);
 }
 
 function openDetails(page) {
@@ -42,25 +39,30 @@ function getYearRoute({ stores, now }) {
 
 export const scenes = [
   defineDashboardScene('dashboard'),
-  defineDashboardScene('dashboard-week', pressButton('7 days'), scrollTo('Trend')),
-  defineDashboardScene('dashboard-calendar', pressButton('Choose dates')),
+  defineDashboardScene('dashboard-week', pressButtonsContaining('7 days'), scrollTo('Trend')),
+  defineDashboardScene('dashboard-calendar', pressButtonsContaining('Choose dates')),
   defineDashboardScene(
     'dashboard-offline',
     (page) => page.getByText('Live', { exact: true }).waitFor(),
     (page) => page.context().setOffline(true),
     (page) => page.getByText(/^As of/).waitFor(),
   ),
-  { name: 'dashboard-manager', login: 'manager', route: '/dashboard', prepare: pressButton('Month') },
-  { ...defineDashboardScene('dashboard-wide', pressButton('Yesterday')), width: 1280 },
+  { name: 'dashboard-manager', login: 'manager', route: '/dashboard', prepare: pressButtonsContaining('Month') },
+  { ...defineDashboardScene('dashboard-wide', pressButtonsContaining('Yesterday')), width: 1280 },
   { name: 'report-hub', login: 'owner', route: '/reports' },
   { name: 'report-no-permission', login: 'cashier', route: '/reports/revenue' },
   defineReportScene('revenue', 'revenue?storeId=all&preset=week'),
-  defineReportScene('revenue-groups', 'revenue?storeId=all&preset=week', pressButton('Staff'), scrollTo('Breakdown')),
+  defineReportScene(
+    'revenue-groups',
+    'revenue?storeId=all&preset=week',
+    pressButtonsContaining('Staff'),
+    scrollTo('Breakdown'),
+  ),
   defineReportScene('revenue-details', 'revenue?storeId=all&preset=week', openDetails),
   defineReportScene('revenue-no-results', 'revenue?preset=week', openDetails, (page) =>
     page.getByRole('textbox').fill('nobody'),
   ),
-  defineReportScene('revenue-export', 'revenue?preset=week', pressButton('Export')),
+  defineReportScene('revenue-export', 'revenue?preset=week', pressButtonsContaining('Export')),
   { name: 'report-revenue-year', login: 'owner', route: getYearRoute },
   defineReportScene('gifts-details', 'gifts?preset=week', openDetails),
   defineReportScene('members', 'members?storeId=all&preset=week'),

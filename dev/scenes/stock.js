@@ -1,4 +1,5 @@
 import { queryGoods } from '../../domain/queries/stock.js';
+import { pressButtons } from '../scripts/support/sceneSteps.js';
 
 /** A route built from the ids of the demo goods `names`, separated by commas. */
 function withGoods(prefix, ...names) {
@@ -8,25 +9,21 @@ function withGoods(prefix, ...names) {
   };
 }
 
-function clickButton(name) {
-  return (page) => page.getByRole('button', { name, exact: true }).last().click();
-}
-
 function fillFields(valuesByLabel, buttonName) {
   return async (page) => {
     for (const [label, value] of Object.entries(valuesByLabel))
       await page.getByLabel(label, { exact: true }).fill(value);
-    if (buttonName) await clickButton(buttonName)(page);
+    if (buttonName) await pressButtons(buttonName)(page);
   };
 }
 
 const managerScenes = [
   { name: 'stock', route: '/stock' },
   { name: 'stock-wide', route: '/stock', width: 1280 },
-  { name: 'stock-low', route: '/stock', prepare: clickButton(/^Low \d/) },
+  { name: 'stock-low', route: '/stock', prepare: pressButtons(/^Low \d/) },
   { name: 'stock-search', route: '/stock', prepare: fillFields({ 'Search goods': 'cue' }) },
   { name: 'stock-search-empty', route: '/stock', prepare: fillFields({ 'Search goods': 'whisky' }) },
-  { name: 'stock-menu', route: '/stock', prepare: clickButton('More actions') },
+  { name: 'stock-menu', route: '/stock', prepare: pressButtons('More actions') },
   { name: 'stock-detail', route: withGoods('/goods/', 'Craft lager') },
   { name: 'stock-detail-low', route: withGoods('/goods/', 'Peanuts') },
   { name: 'stock-editor', route: withGoods('/goods/edit?goodsId=', 'Craft lager') },
@@ -40,7 +37,7 @@ const managerScenes = [
     route: withGoods('/purchases/new?goodsId=', 'Peanuts', 'Cola'),
     prepare: fillFields({ 'Quantity, Peanuts': '48', 'Quantity, Cola': '96', 'Unit cost, Cola': '2.20' }),
   },
-  { name: 'stock-picker', route: withGoods('/purchases/new?goodsId=', 'Cola'), prepare: clickButton('Choose goods') },
+  { name: 'stock-picker', route: withGoods('/purchases/new?goodsId=', 'Cola'), prepare: pressButtons('Choose goods') },
   {
     name: 'stock-transfer-error',
     route: withGoods('/transfers/new?goodsId=', 'Cola'),
@@ -58,7 +55,7 @@ const managerScenes = [
   { name: 'stock-history', route: '/stock-history' },
   { name: 'stock-categories', route: '/categories' },
   { name: 'stock-warehouses', route: '/warehouses' },
-  { name: 'stock-warehouse-edit', route: '/warehouses', prepare: clickButton(/^Storeroom/) },
+  { name: 'stock-warehouse-edit', route: '/warehouses', prepare: pressButtons(/^Storeroom/) },
 ];
 
 export const scenes = [

@@ -1,10 +1,5 @@
 import { queryUnsettledSessions } from '../../domain/queries/core.js';
-
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
-  };
-}
+import { pressButtons } from '../scripts/support/sceneSteps.js';
 
 async function openReceivable(page) {
   await pressButtons('Awaiting payout')(page);

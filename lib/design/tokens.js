@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, xxxl: 40 };
 export const radius = { small: 8, control: 12, card: 14, large: 18, pill: 999 };
 export const breakpoints = { largePhone: 480, tablet: 768, desktop: 1180 };
@@ -24,8 +26,13 @@ export const sizes = {
 export const opacity = { pressed: 0.7, disabled: 0.45 };
 export const MAX_FONT_SCALE = 1.6;
 
+/** A browser takes the weight of its Chinese fallback font from the style; a phone takes it from the Inter file. */
+function getFallbackWeight(fontFamily) {
+  return Platform.OS === 'web' && { fontWeight: /\d+/.exec(fontFamily)[0], fontSynthesis: 'none' };
+}
+
 function defineType(fontFamily, fontSize, lineHeight, extraStyle) {
-  return { fontFamily, fontSize, lineHeight, ...extraStyle };
+  return { fontFamily, fontSize, lineHeight, ...getFallbackWeight(fontFamily), ...extraStyle };
 }
 
 const TABULAR = { fontVariant: ['tabular-nums'] };
