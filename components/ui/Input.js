@@ -16,6 +16,7 @@ export function createInputStyles(colors) {
       backgroundColor: colors.surface,
     },
     focused: { borderColor: colors.accent },
+    multiline: { minHeight: 2 * sizes.button, textAlignVertical: 'top' },
     invalid: { borderColor: colors.tones.danger.border },
     input: {
       ...inputType,
@@ -42,7 +43,7 @@ export function Input({ label, leading, trailing, isInvalid = false, onFocus, on
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
-        style={styles.input}
+        style={[styles.input, props.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

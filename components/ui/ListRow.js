@@ -40,7 +40,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" color="muted" numberOfLines={3}>
+          <Text variant="meta" color="muted" numberOfLines={5}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import { queryStoreTables } from '../../domain/queries/core.js';
-import { pressButton } from '../scripts/support/sceneSteps.js';
+import { pressButton, pressButtons } from '../scripts/support/sceneSteps.js';
 
 async function findByField(demo, path, field, value) {
   return (await demo.documents.list({ path })).find((document) => document[field] === value);
@@ -57,6 +57,7 @@ export const scenes = [
   }),
   defineSettleScene('-offline', (page) => page.context().setOffline(true)),
   defineSettleScene('-menu', (page) => pressButton(page, 'Coupons and discounts')),
+  defineSettleScene('-coupon', pressButtons('Coupons and discounts', 'Use a coupon')),
   defineSettleScene('-discount', async (page) => {
     await openMenuItem('Coupons and discounts', /^Discount/)(page);
     await pressButton(page, '20%');

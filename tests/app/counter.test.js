@@ -112,7 +112,8 @@ test('a table is freed and reused during an outage', async () => {
   await expectButton(/^Counter, from T1, Held .* Mr Huang/);
 });
 
-test('a line on a table that another device opened is moved to that bill', async () => {
+/** Leaves the Sync screen showing the refused open and line of a table that another device took meanwhile. */
+async function loseTableWhileOffline() {
   const chain = await createTestChain();
   await chain.owner.execute('saveGoods', { name: 'Cola', price: '5' });
   const { network } = await openTablesTab(chain);
@@ -125,6 +126,19 @@ test('a line on a table that another device opened is moved to that bill', async
   await network.goOnline();
   await pressButton('2 changes need your attention');
   await expectText('T1 already has a bill.');
+  return chain;
+}
+
+test('refused changes can be discarded', async () => {
+  await loseTableWhileOffline();
+  await pressButton('Discard');
+  await expectText('Discard these 2 changes?');
+  await pressButton('Discard');
+  await expectText('Nothing is waiting');
+});
+
+test('a line on a table that another device opened is moved to that bill', async () => {
+  const chain = await loseTableWhileOffline();
   await pressButton('Move to another bill');
   await pressButton('Table T1, Now on the same table');
   await expectText('Nothing is waiting');
