@@ -1,5 +1,5 @@
 import { DomainError } from '../errors.js';
-import { getGoodsPricesAt } from '../stock/goodsPrices.js';
+import { applyPricesAt } from '../priceHistory.js';
 import { MINUTE_MS } from '../time.js';
 import { appendLine, getLine, replaceLine } from './sessionLines.js';
 
@@ -28,7 +28,7 @@ function subtractFromAdditions(additions, qty) {
 /** True when more of `goods`, added at `timestampMs`, would have the prices of `line`. */
 export function canExtendLine(line, goods, timestampMs) {
   if (line.kind !== 'goods' || line.refId !== goods.id || line.giftReason) return false;
-  const { price, memberPrice } = getGoodsPricesAt(goods, timestampMs);
+  const { price, memberPrice } = applyPricesAt(goods, timestampMs);
   return line.unitPrice === price && line.memberPrice === memberPrice;
 }
 
@@ -45,7 +45,7 @@ export function addGoodsLine(session, { requestId, lineId, qty, goods, occurredA
     const recentAdditions = [...listRecentAdditions(line, occurredAt), addition];
     return replaceLine(session, { ...line, qty: line.qty + qty, recentAdditions });
   }
-  const { price, memberPrice } = getGoodsPricesAt(goods, occurredAt);
+  const { price, memberPrice } = applyPricesAt(goods, occurredAt);
   return appendLine(session, {
     id: line ? requestId : lineId,
     kind: 'goods',

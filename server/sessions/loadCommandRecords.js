@@ -1,4 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
+import { applyPricesAt } from '../../domain/priceHistory.js';
 import { isLateArrival } from '../../domain/sessions/occurredAt.js';
 import { loadSessionMember } from '../members/loadSessionMember.js';
 import { loadSessionPackage } from '../vouchers/loadSessionPackage.js';
@@ -28,14 +29,16 @@ async function loadAvailableCoach({ documents, store }, coachId) {
 /** The server's own record for each id in `input`, in the shape that `applySessionCommand` takes. */
 export async function loadCommandRecords(context, input) {
   const { documents, store, user } = context;
-  const { tableId, goodsId, coachId, memberId, packageId, voucherCode } = input;
+  const { tableId, goodsId, coachId, memberId, packageId, voucherCode, occurredAt } = input;
   return {
     store,
     openedBy: { id: user.id, name: user.name },
-    table: tableId ? await documents.getRequired(`tables/${tableId}`, { storeId: store.id }) : null,
+    table: tableId
+      ? applyPricesAt(await documents.getRequired(`tables/${tableId}`, { storeId: store.id }), occurredAt)
+      : null,
     goods: goodsId ? await loadGoods(context, input) : null,
-    coach: coachId ? await loadAvailableCoach(context, coachId) : null,
+    coach: coachId ? applyPricesAt(await loadAvailableCoach(context, coachId), occurredAt) : null,
     member: memberId ? await loadSessionMember(context, memberId) : null,
-    sessionPackage: packageId || voucherCode ? await loadSessionPackage(context, { packageId, voucherCode }) : null,
+    sessionPackage: packageId || voucherCode ? await loadSessionPackage(context, input) : null,
   };
 }

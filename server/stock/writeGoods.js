@@ -1,5 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
-import { buildPriceHistory } from '../../domain/stock/goodsPrices.js';
+import { buildPriceHistory } from '../../domain/priceHistory.js';
 import { getPinyinInitials } from '../core/searchTerms.js';
 
 /** Holds `{ goodsId }`, and makes a barcode unique in the chain. */
@@ -35,7 +35,7 @@ export function writeGoods({ documents, now }, { goodsId, previous, fields }) {
     categoryId,
     price,
     memberPrice,
-    priceHistory: previous ? buildPriceHistory(previous, fields, now) : [],
+    priceHistory: buildPriceHistory(previous, { price: fields.price, memberPrice: fields.memberPrice }, now),
     warnLevel,
     barcode,
     tracksStock,

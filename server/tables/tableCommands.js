@@ -1,4 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
+import { buildPriceHistory } from '../../domain/priceHistory.js';
 import { toCents } from '../../domain/money.js';
 import { getStoreBalancesPath } from '../../domain/paths.js';
 import { queryStoreTables } from '../../domain/queries/core.js';
@@ -74,12 +75,10 @@ async function handleUpdateTable(context, input) {
     'label',
   );
   if (active !== table.active) documents.increment(getStoreBalancesPath(storeId), { tableCount: active ? 1 : -1 });
-  documents.update(`tables/${tableId}`, {
-    label,
-
-    active,
-    ...(await getPricingFields(context, input)),
-  });
+  const pricingFields = await getPricingFields(context, input);
+  const { rateCentsPerHour, rateWindows } = pricingFields;
+  const priceHistory = buildPriceHistory(table, { rateCentsPerHour, rateWindows }, context.now);
+  documents.update(`tables/${tableId}`, { label, active, ...pricingFields, priceHistory });
 }
 
 export const createTables = { access: 'store.manage', schema: createTablesSchema, handler: handleCreateTables };

@@ -1,4 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
+import { applyPricesAt } from '../../domain/priceHistory.js';
 import { loadUsableVoucher } from './loadUsableVoucher.js';
 
 /** A sold voucher is honoured also after its package is withdrawn, and is billed at its face value. */
@@ -10,10 +11,13 @@ async function loadVoucherPackage(context, voucherCode) {
 }
 
 /** The `package` field of a session, or null when neither `packageId` nor `voucherCode` is given. */
-export async function loadSessionPackage(context, { packageId, voucherCode }) {
+export async function loadSessionPackage(context, { packageId, voucherCode, occurredAt = context.now }) {
   if (voucherCode) return loadVoucherPackage(context, voucherCode);
   if (!packageId) return null;
-  const { id, name, minutes, price, active } = await context.documents.getRequired(`packages/${packageId}`);
+  const { id, name, minutes, price, active } = applyPricesAt(
+    await context.documents.getRequired(`packages/${packageId}`),
+    occurredAt,
+  );
   if (!active) throw new DomainError('PACKAGE_WITHDRAWN', `package ${id} is not active`, { name });
   return { id, name, minutes, price, voucherCode: null };
 }

@@ -1,8 +1,11 @@
+import { buildPriceHistory } from '../../domain/priceHistory.js';
 import { saveDealSchema, savePackageSchema } from '../../domain/vouchers/schemas.js';
 
-async function handleSavePackage({ documents, services }, { packageId, ...fields }) {
-  const id = packageId ? (await documents.getRequired(`packages/${packageId}`)).id : services.generateId();
-  documents.set(`packages/${id}`, fields);
+async function handleSavePackage({ documents, services, now }, { packageId, ...fields }) {
+  const previous = packageId ? await documents.getRequired(`packages/${packageId}`) : null;
+  const id = packageId ?? services.generateId();
+  const priceHistory = buildPriceHistory(previous, { price: fields.price, minutes: fields.minutes }, now);
+  documents.set(`packages/${id}`, { ...fields, priceHistory });
   return { packageId: id };
 }
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { validateInput } from '../../domain/schemas.js';
 import { findGoodsByBarcode } from '../../domain/stock/barcode.js';
 import { calculatePurchaseTotal } from '../../domain/stock/calculatePurchaseTotal.js';
-import { buildPriceHistory, getGoodsPricesAt } from '../../domain/stock/goodsPrices.js';
+import { buildPriceHistory, applyPricesAt } from '../../domain/priceHistory.js';
 import { receivePurchaseSchema, saveGoodsSchema } from '../../domain/stock/schemas.js';
 import { getStockStatus, mapReserveQuantities, sumGoodsLines } from '../../domain/stock/stockLevels.js';
 
@@ -60,13 +60,13 @@ test('a purchase total uses the last cost where none is typed and skips incomple
 test('each instant has the prices that were in force then', () => {
   const goods = changePrice(changePrice(COLA, '6.00', 100), '7.00', 200);
   assert.deepEqual(
-    [99, 100, 199, 200].map((timestampMs) => getGoodsPricesAt(goods, timestampMs).price),
+    [99, 100, 199, 200].map((timestampMs) => applyPricesAt(goods, timestampMs).price),
     ['5.00', '6.00', '6.00', '7.00'],
   );
 });
 
 test('an earlier instant keeps its member price', () => {
-  assert.equal(getGoodsPricesAt(changePrice(COLA, '5.00', 100), 99).memberPrice, '4.50');
+  assert.equal(applyPricesAt(changePrice(COLA, '5.00', 100), 99).memberPrice, '4.50');
 });
 
 test('unchanged prices add no history', () => {
