@@ -1,9 +1,10 @@
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { getColor } from '../../lib/design/colors';
 import { MAX_FONT_SCALE, typography } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
 
-const FIT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 };
+// A browser cannot shrink text to fit, and an ellipsis would hide digits, so there the text wraps.
+const FIT_PROPS = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 };
 
 /** `variant` is a key of `typography` and `color` a colour or tone name. `fit` shrinks one line to its width. */
 export function Text({ variant = 'body', color = 'text', align, fit = false, style, ...props }) {

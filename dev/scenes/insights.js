@@ -13,6 +13,11 @@ const INSIGHTS = { login: 'owner', route: '/insights' };
 export const scenes = [
   { name: 'insights', login: 'manager', route: '/insights' },
   { name: 'insights-members', login: 'manager', route: '/insights', prepare: scrollTo(/regulars have stopped/) },
+  ...['rate', 'order', 'coupon', 'payout', 'activity'].map((name) => ({
+    name: `insights-review-${name}`,
+    ...INSIGHTS,
+    prepare: pressButtons(`Review ${name}`),
+  })),
   { name: 'insights-split', ...INSIGHTS, prepare: pressButtons('Split') },
   { name: 'insights-tax', ...INSIGHTS, prepare: pressButtons('Tax') },
   { name: 'insights-staff', ...INSIGHTS, prepare: pressButtons('Staff') },

@@ -35,7 +35,7 @@ export function writeGoods({ documents, now }, { goodsId, previous, fields }) {
     categoryId,
     price,
     memberPrice,
-    priceHistory: buildPriceHistory(previous, { price: fields.price, memberPrice: fields.memberPrice }, now),
+    priceHistory: buildPriceHistory(previous, { price, memberPrice }, now),
     warnLevel,
     barcode,
     tracksStock,
