@@ -19,7 +19,7 @@ export function TrendChart({ trend: { unit, points } }) {
   const plotWidth = containerWidth - chartSizes.axisLabelWidth;
   const pointSpacing = (plotWidth - 2 * chartSizes.endPoint) / Math.max(points.length - 1, 1);
   const formatKey = (key) =>
-    unit === 'hour' ? formatHour(key) : formatDate(key, unit === 'week' ? 'monthShort' : 'short');
+    unit === 'hour' ? formatHour(key) : formatDate(key, unit === 'week' ? 'axisMonth' : 'short');
   const peak = points.reduce((highest, point) => (point.cents > highest.cents ? point : highest));
 
   function renderLabel(index) {
