@@ -4,7 +4,8 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 export const EXPO_CLI = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli');
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+// These keep the Expo CLI off the internet; the last stops its download of React Native DevTools.
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** A failure that the developer can fix; `runScript` prints its message without a stack. */
 export class SetupError extends Error {}
