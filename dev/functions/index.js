@@ -5,6 +5,6 @@ import { createHarnessFunction } from './createHarnessFunction.js';
 import { createOffsetClock } from './createOffsetClock.js';
 
 const devServices = createDevServices(initializeApp());
-const services = { ...devServices, clock: createOffsetClock(devServices.firestore) };
+const services = { ...devServices, clock: createOffsetClock() };
 
 export const baize = { ...createFunctions(services), harness: createHarnessFunction(services) };

@@ -16,7 +16,10 @@ export const scenes = [
   ...['rate', 'order', 'coupon', 'payout', 'activity'].map((name) => ({
     name: `insights-review-${name}`,
     ...INSIGHTS,
-    prepare: pressButtons(`Review ${name}`),
+    async prepare(page) {
+      await pressButtons(`Review ${name}`)(page);
+      await page.waitForURL((url) => url.pathname !== '/insights');
+    },
   })),
   { name: 'insights-split', ...INSIGHTS, prepare: pressButtons('Split') },
   { name: 'insights-tax', ...INSIGHTS, prepare: pressButtons('Tax') },

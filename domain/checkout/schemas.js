@@ -39,6 +39,7 @@ export const sessionKeySchema = z.object({ storeId: idSchema, sessionId: idSchem
 export const settleSessionSchema = sessionKeySchema.extend({
   endedAt: timestampSchema,
   expectedAmountDue: amountSchema,
+  memberId: allowBlank(idSchema),
   payments: z.array(paymentSchema).max(MAX_PAYMENT_COUNT),
   cashTendered: allowBlank(amountSchema),
   pin: allowBlank(z.string().max(20)),

@@ -40,9 +40,17 @@ export function useSettleForm({ session, isSynced, settlement, paymentDraft }) {
   }
 
   function submitPlan({ payments, cashTendered }) {
-    const { storeId, id: sessionId } = session;
+    const { storeId, id: sessionId, memberId } = session;
     const expectedAmountDue = bill.amountDue;
-    return submitInput({ storeId, sessionId, endedAt: quote.quotedAt, expectedAmountDue, payments, cashTendered });
+    return submitInput({
+      storeId,
+      sessionId,
+      memberId,
+      endedAt: quote.quotedAt,
+      expectedAmountDue,
+      payments,
+      cashTendered,
+    });
   }
 
   /** A card that cannot cover the bill is entered with its balance, ready for a split. */

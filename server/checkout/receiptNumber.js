@@ -1,17 +1,21 @@
-import { randomInt } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
-function drawDigitGroup() {
-  return String(randomInt(10_000)).padStart(4, '0');
+/** Eight digits such as 4821-3907, spread evenly by a hash. A counter would serialise settlements. */
+function deriveReceiptNumber({ sessionId, endedAt }, attemptIndex) {
+  const hash = createHash('sha256').update(`${sessionId} ${endedAt} ${attemptIndex}`).digest();
+  const digits = String(hash.readUIntBE(0, 6) % 1e8).padStart(8, '0');
+  return `${digits.slice(0, 4)}-${digits.slice(4)}`;
 }
 
-/** A random number such as 4821-3907 that no receipt of the chain has. A counter would serialise settlements. */
-export async function reserveReceiptNumber({ documents, store }, sessionId) {
-  for (;;) {
-    const receiptNumber = `${drawDigitGroup()}-${drawDigitGroup()}`;
-    const path = `receiptNumbers/${receiptNumber}`;
-    if (!(await documents.get(path))) {
-      documents.create(path, { storeId: store.id, sessionId });
-      return receiptNumber;
-    }
-  }
+/** The reservation of a candidate number. It follows from the input, so the first one can be prefetched. */
+export function getReceiptNumberPath(input, attemptIndex = 0) {
+  return `receiptNumbers/${deriveReceiptNumber(input, attemptIndex)}`;
+}
+
+/** The first candidate that no receipt of the chain has. */
+export async function reserveReceiptNumber({ documents, store }, input) {
+  let attemptIndex = 0;
+  while (await documents.get(getReceiptNumberPath(input, attemptIndex))) attemptIndex += 1;
+  documents.create(getReceiptNumberPath(input, attemptIndex), { storeId: store.id, sessionId: input.sessionId });
+  return deriveReceiptNumber(input, attemptIndex);
 }

@@ -4,9 +4,11 @@ import { settleSessionSchema } from '../../domain/checkout/schemas.js';
 import { buildSettledSession, endSession, getSettleEntryFields } from '../../domain/checkout/settlement.js';
 import { DomainError } from '../../domain/errors.js';
 import { compareAmounts } from '../../domain/money.js';
+import { getCloseMarkerPath } from '../../domain/paths.js';
 import { hasAccess } from '../../domain/permissions.js';
 import { sumPayments, validatePayments } from '../../domain/sessions/payments.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
+import { addDays, getWallClock } from '../../domain/time.js';
 import { getPostingDate, postLedgerEntry } from '../ledger/postLedgerEntry.js';
 import { applyMemberSettlement } from '../members/memberSettlement.js';
 import { spendCoupon } from '../promotions/coupons.js';
@@ -14,7 +16,7 @@ import { loadEditableSession } from '../sessions/loadEditableSession.js';
 import { recordLongPause } from '../sessions/sessionExceptions.js';
 import { postSaleMoves } from '../stock/postSaleMoves.js';
 import { redeemVouchers } from '../vouchers/voucherSettlement.js';
-import { reserveReceiptNumber } from './receiptNumber.js';
+import { getReceiptNumberPath, reserveReceiptNumber } from './receiptNumber.js';
 import { recordReductionExceptions } from './recordBillException.js';
 import { saveClosedSession } from './saveClosedSession.js';
 import { writeSettlementRecords } from './settlementRecords.js';
@@ -51,9 +53,13 @@ function assertPaymentsValid({ amountDue, payments, member }) {
 async function handleSettleSession(context, input) {
   const { documents, now, user } = context;
   const previous = await loadEditableSession(context, input.sessionId);
+  // Another device may have changed the member, and the card that would be charged, without changing the amount.
+  if (input.memberId && input.memberId !== previous.memberId) {
+    throw new DomainError('MEMBER_CHANGED', `session has memberId ${previous.memberId}, not ${input.memberId}`);
+  }
   const [postingDate, receiptNumber, member] = await Promise.all([
     getPostingDate(context),
-    reserveReceiptNumber(context, previous.id),
+    reserveReceiptNumber(context, input),
     previous.memberId && documents.getRequired(`members/${previous.memberId}`),
   ]);
   // A reversed bill is settled again on its own date.
@@ -96,9 +102,21 @@ async function handleSettleSession(context, input) {
   return { sessionId: session.id, receiptNumber, amountDue, businessDate, change: settledSession.receipt.change };
 }
 
+/** Lets an ordinary settlement read in one round trip. The store's date is not known yet, so it takes the likely ones. */
+function listPrefetchPaths(input) {
+  const { storeId, sessionId, memberId, endedAt } = input;
+  const { date: utcDate } = getWallClock({ timestampMs: endedAt, timezone: 'UTC' });
+  return [
+    `sessions/${sessionId}`,
+    getReceiptNumberPath(input),
+    ...[addDays(utcDate, -1), utcDate].map((date) => getCloseMarkerPath(storeId, date)),
+    ...(memberId ? [`members/${memberId}`] : []),
+  ];
+}
+
 export const settleSession = {
   access: 'table.settle',
   schema: settleSessionSchema,
-  listPrefetchPaths: ({ sessionId }) => [`sessions/${sessionId}`],
+  listPrefetchPaths,
   handler: handleSettleSession,
 };

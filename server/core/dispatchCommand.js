@@ -56,10 +56,9 @@ function replayOutcome(stored, { requestHash }) {
 }
 
 async function runOnce(baseContext, request, documents) {
-  const { definition, input, arrivalTime } = request;
+  const { definition, input } = request;
   const { auth, requestId } = baseContext;
-  const [now, stored, authorizationDocuments] = await Promise.all([
-    arrivalTime,
+  const [stored, authorizationDocuments] = await Promise.all([
     documents.get(getResultPath(requestId)),
     documents.getAll(listAuthorizationPaths(definition, auth, input)),
     documents.getAll(definition.listPrefetchPaths?.(input) ?? []),
@@ -70,7 +69,6 @@ async function runOnce(baseContext, request, documents) {
   const context = {
     ...baseContext,
     ...authorizeRequest(definition, auth, input, authorizationDocuments),
-    now,
     documents,
     auditDetails: {},
     afterCommit: (followUp) => followUps.push(followUp),
@@ -86,7 +84,7 @@ async function runOnce(baseContext, request, documents) {
  * attempt that is still on its way gets the same refusal, and one that has just committed is replayed instead.
  */
 async function runAttempt(baseContext, request) {
-  const { services, chainId, requestId } = baseContext;
+  const { services, chainId, requestId, now } = baseContext;
   try {
     return await runChainTransaction(services.firestore, chainId, (documents) =>
       runOnce(baseContext, request, documents),
@@ -94,7 +92,6 @@ async function runAttempt(baseContext, request) {
   } catch (error) {
     if (!request.isFinalAttempt || !(error instanceof DomainError) || error.reason === 'STALE_TOKEN') throw error;
     const { reason, message, values } = error;
-    const now = await request.arrivalTime;
     const earlierOutcome = await runChainTransaction(services.firestore, chainId, async (documents) => {
       const stored = await documents.get(getResultPath(requestId));
       if (!stored)
@@ -121,16 +118,14 @@ export async function dispatchCommand({ services, commands }, { auth, data }) {
     isFinalAttempt: data.isFinalAttempt,
   });
   const chainId = await getChainId(services, definition, auth, input);
-  // A clock may answer asynchronously, so it is awaited together with the first read.
-  const arrivalTime = services.clock.getTime(chainId);
-  const baseContext = { services, auth, chainId, requestId };
+  const now = await services.clock.getTime(chainId);
+  const baseContext = { services, auth, chainId, requestId, now };
 
   const requestHash = hashRequest(auth.uid, commandName, input);
-  const request = { commandName, definition, input, requestHash, isFinalAttempt, arrivalTime };
+  const request = { commandName, definition, input, requestHash, isFinalAttempt };
   const { result, followUps } = await runAttempt(baseContext, request);
 
-  const now = await arrivalTime;
-  const committedContext = { ...baseContext, now, documents: createChainReader(services.firestore, chainId) };
+  const committedContext = { ...baseContext, documents: createChainReader(services.firestore, chainId) };
   const outcomes = await Promise.allSettled(followUps.map(async (followUp) => followUp(committedContext)));
   for (const { status, reason } of outcomes) {
     if (status === 'rejected') logger.error(`follow-up of ${commandName} failed (requestId=${requestId})`, reason);

@@ -1,6 +1,6 @@
 import { getStockLevelPath } from '../../domain/stock/stockLevels.js';
 import { getStoreDate } from '../../domain/time.js';
-import { updateLowStockAlerts } from './updateLowStockAlerts.js';
+import { scheduleLowStockAlerts } from './lowStockAlerts.js';
 
 // A move is `{ kind, goodsId, name, qty, from, to }`, plus any field to store with it. `qty` is not negative.
 // `from` and `to` are warehouses as `{ id, storeId }`; either is omitted when goods enter or leave the chain.
@@ -32,7 +32,8 @@ export function writeStockMove({ documents, services, store, user, now }, { from
 }
 
 /** Increments the levels without reading them, so that concurrent sales of the same goods do not conflict. */
-export function applyStockMoves({ documents, afterCommit }, moves) {
+export function applyStockMoves(context, moves) {
+  const { documents } = context;
   const changes = moves
     .flatMap(({ goodsId, qty, from, to }) => [
       { goodsId, warehouse: from, qtyChange: -qty },
@@ -46,7 +47,7 @@ export function applyStockMoves({ documents, afterCommit }, moves) {
       { storeId: warehouse.storeId, warehouseId: warehouse.id, goodsId },
     );
   }
-  afterCommit((context) => updateLowStockAlerts(context, changes));
+  scheduleLowStockAlerts(context, changes, { isSale: moves.every(({ kind }) => kind === 'sale') });
 }
 
 /** Records approved `moves` at `context.store` and applies them. Reads nothing in the transaction. */

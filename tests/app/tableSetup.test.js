@@ -50,3 +50,11 @@ test('a special rate is saved with its table type', async () => {
     { weekdays: [5, 6], startTime: '19:00', endTime: '02:00', rateCentsPerHour: 12000 },
   ]);
 });
+
+test('a rate proposed by an insight is filled in', async () => {
+  const chain = await createTestChain();
+  const route = '/table-setup/type?weekdays=1,2&startTime=13:00&endTime=17:00&rate=45.00';
+  await renderApp({ chain, actor: chain.manager, route });
+  await expectText('13:00–17:00');
+  await expectText('¥45.00 / h');
+});

@@ -195,3 +195,13 @@ test('a bill promotes its member to the highest tier reached, leaving out a dele
   await settleInCash(chain, sessionId);
   assert.equal((await getMember(chain, memberId)).tierId, silver.tierId);
 });
+
+test("a settlement is refused if another device changed the bill's member", async () => {
+  const { chain, sessionId, key } = await createMemberBill({ minutes: 40, balance: '100' });
+  const quote = await quoteSession(chain, sessionId);
+  const memberId = await createMember(chain, { name: 'Zhao Min', phone: '+8613800138001', balance: '100' });
+  await chain.cashier.execute('setSessionMember', { ...key, memberId });
+  await assert.rejects(chain.cashier.execute('settleSession', { ...quote, payments: [buildCardPayment('40.00')] }), {
+    reason: 'MEMBER_CHANGED',
+  });
+});

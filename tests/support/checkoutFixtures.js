@@ -6,7 +6,7 @@ export async function quoteSession(chain, sessionId) {
   const session = await chain.documents.get(`sessions/${sessionId}`);
   const endedAt = chain.clock.getTime();
   const { amountDue } = calculateSessionTotals(session, endedAt);
-  return { storeId: session.storeId, sessionId, endedAt, expectedAmountDue: amountDue };
+  return { storeId: session.storeId, sessionId, memberId: session.memberId, endedAt, expectedAmountDue: amountDue };
 }
 
 /** Settles with `payments`; other options, such as `pin`, join the input. */
