@@ -16,3 +16,5 @@ export function getStoreBalancesPath(storeId) {
 export function getCloseMarkerPath(storeId, date) {
   return `stores/${storeId}/closeMarkers/${date}`;
 }
+
+export const SESSION_SUBCOLLECTIONS = ['orderLines', 'payments'];

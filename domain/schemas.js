@@ -4,6 +4,7 @@ import { DomainError } from './errors.js';
 import { isPositiveAmount, parseAmountInput } from './money.js';
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
+export const storeIdSchema = z.object({ storeId: idSchema });
 export const nameSchema = z.string().trim().min(1).max(60);
 export const reasonSchema = z.string().trim().min(1).max(200);
 export const noteSchema = z.string().trim().max(200).default('');

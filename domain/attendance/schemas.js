@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { allowBlank, dateSchema, idSchema, reasonSchema, timeSchema } from '../schemas.js';
+import { allowBlank, dateSchema, idSchema, reasonSchema, storeIdSchema, timeSchema } from '../schemas.js';
 import { countDays } from '../time.js';
 import { MAX_LEAVE_DAYS } from './requestRules.js';
 
 export const PUNCH_TYPES = ['in', 'out'];
 
-export const storeSchema = z.object({ storeId: idSchema });
-export const recordPunchSchema = storeSchema.extend({ type: z.enum(PUNCH_TYPES) });
+export const recordPunchSchema = storeIdSchema.extend({ type: z.enum(PUNCH_TYPES) });
 
 /** `date` and `time` are on the store's wall clock. `replacesPunchId` names a punch whose time was wrong. */
 export const requestCorrectionSchema = recordPunchSchema.extend({
@@ -16,7 +15,7 @@ export const requestCorrectionSchema = recordPunchSchema.extend({
   replacesPunchId: allowBlank(idSchema),
 });
 
-export const requestLeaveSchema = storeSchema
+export const requestLeaveSchema = storeIdSchema
   .extend({ startDate: dateSchema, endDate: dateSchema, isPaid: z.boolean(), reason: reasonSchema })
   .refine(({ startDate, endDate }) => !(endDate < startDate), { path: ['endDate'], message: 'LEAVE_ENDS_BEFORE_START' })
   .refine(({ startDate, endDate }) => !(countDays(startDate, endDate) > MAX_LEAVE_DAYS), {

@@ -8,28 +8,28 @@ import {
   noteSchema,
   positiveAmountSchema,
   reasonSchema,
+  storeIdSchema,
 } from '../schemas.js';
 
 export const CASH_ACCESS = ['table.settle', 'day.close'];
 
-export const closingStatusSchema = z.object({ storeId: idSchema });
-export const cashShiftsSchema = closingStatusSchema.extend({ cursor: cursorSchema });
-export const openCashShiftSchema = closingStatusSchema.extend({ openingFloat: amountSchema });
+export const cashShiftsSchema = storeIdSchema.extend({ cursor: cursorSchema });
+export const openCashShiftSchema = storeIdSchema.extend({ openingFloat: amountSchema });
 
-export const recordCashMovementSchema = closingStatusSchema.extend({
+export const recordCashMovementSchema = storeIdSchema.extend({
   shiftId: idSchema,
   kind: z.enum(['pay_in', 'pay_out']),
   amount: positiveAmountSchema,
   reason: reasonSchema,
 });
 
-export const countCashShiftSchema = closingStatusSchema.extend({
+export const countCashShiftSchema = storeIdSchema.extend({
   shiftId: idSchema,
   countedAmount: amountSchema,
   note: noteSchema,
 });
 
-export const dailyCloseSchema = closingStatusSchema.extend({ date: dateSchema });
+export const dailyCloseSchema = storeIdSchema.extend({ date: dateSchema });
 export const closeDaySchema = dailyCloseSchema.extend({
   providerMobileTotal: allowBlank(amountSchema),
   note: noteSchema,

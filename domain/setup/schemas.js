@@ -22,5 +22,3 @@ export const createStoreSchema = z.object({
 });
 
 export const updateStoreSchema = createStoreSchema.extend({ storeId: idSchema, active: z.boolean() });
-
-export const storeIdSchema = z.object({ storeId: idSchema });

@@ -1,10 +1,9 @@
 import { REPORT_FLAGS } from '../../domain/ledger/reportFlags.js';
+import { SESSION_SUBCOLLECTIONS } from '../../domain/paths.js';
 import { queryArchivableEntries, queryArchivableSessions, querySessionRecords } from '../../domain/queries/archive.js';
 
 // A source describes one live collection: `querySpec` finds what is due, `loadRecord` adds a document's subcollections,
 // `listDocuments` gives a record's live documents as `[path, document]`, and `getLookupFields` indexes a chunk.
-
-const SESSION_SUBCOLLECTIONS = ['orderLines', 'payments'];
 
 function listDistinct(values) {
   return [...new Set(values.filter(Boolean))];

@@ -1,7 +1,7 @@
-import { storeSchema } from '../../domain/attendance/schemas.js';
 import { isMissingPunch, sumShiftMinutes } from '../../domain/attendance/shifts.js';
 import { queryActiveStoreUsers, queryLeaveRequests } from '../../domain/queries/attendance.js';
 import { addMonths, getMonth, getMonthRange, getStoreDate } from '../../domain/time.js';
+import { storeIdSchema } from '../../domain/schemas.js';
 import { loadShifts } from './punches.js';
 
 function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
@@ -38,4 +38,4 @@ async function handleGetTeamAttendance({ documents, store, now }) {
   };
 }
 
-export const getTeamAttendance = { access: 'staff.manage', schema: storeSchema, handler: handleGetTeamAttendance };
+export const getTeamAttendance = { access: 'staff.manage', schema: storeIdSchema, handler: handleGetTeamAttendance };

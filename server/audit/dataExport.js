@@ -1,6 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { exportPageSchema } from '../../domain/audit/schemas.js';
+import { SESSION_SUBCOLLECTIONS } from '../../domain/paths.js';
 import { ACCESS } from '../../domain/permissions.js';
 import { createPermissionError } from '../core/authorize.js';
 import { getChainReference } from '../core/chainDocuments.js';
@@ -8,7 +9,6 @@ import { getChainReference } from '../core/chainDocuments.js';
 const PAGE_SIZE = 1000;
 const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 const LAST_KEY = '\uf8ff';
-const SESSION_SUBCOLLECTIONS = ['orderLines', 'payments'];
 // PIN hashes, and working data that holds no record of the business.
 const EXCLUDED_COLLECTIONS = ['memberPins', 'commandResults', 'inbox', 'importParts', 'importBatches'];
 

@@ -1,10 +1,11 @@
 import { LIVE_MONTH_COUNT } from '../../domain/archive/archiveCutoff.js';
 import { assertDateClosable } from '../../domain/closing/closableDates.js';
 import { getClosedDatesPath, getDailyClosePath } from '../../domain/closing/paths.js';
-import { closingStatusSchema, dailyCloseSchema } from '../../domain/closing/schemas.js';
+import { dailyCloseSchema } from '../../domain/closing/schemas.js';
 import { getCloseMarkerPath, getMonthlySummaryPath } from '../../domain/paths.js';
 import { queryDayReopenings } from '../../domain/queries/closing.js';
 import { addMonths, getMonth, getStoreDate } from '../../domain/time.js';
+import { storeIdSchema } from '../../domain/schemas.js';
 import { findOpenCashShift } from './cashShifts.js';
 import { computeDay } from './computeDay.js';
 
@@ -50,5 +51,5 @@ async function handleGetDailyClose(context, { storeId, date }) {
   };
 }
 
-export const getClosingStatus = { access: 'day.close', schema: closingStatusSchema, handler: handleGetClosingStatus };
+export const getClosingStatus = { access: 'day.close', schema: storeIdSchema, handler: handleGetClosingStatus };
 export const getDailyClose = { access: 'day.close', schema: dailyCloseSchema, handler: handleGetDailyClose };

@@ -1,8 +1,8 @@
 import { DomainError } from '../../domain/errors.js';
 import { FINANCE_KINDS } from '../../domain/insights/finance.js';
-import { insightSchema, storeSchema } from '../../domain/insights/schemas.js';
+import { insightSchema } from '../../domain/insights/schemas.js';
 import { toCents } from '../../domain/money.js';
-import { amountSchema } from '../../domain/schemas.js';
+import { amountSchema, storeIdSchema } from '../../domain/schemas.js';
 import { assertAccess } from '../core/authorize.js';
 import { loadMonthTotals } from './findFinanceInsights.js';
 import { generateAllInsights } from './generateInsights.js';
@@ -60,7 +60,7 @@ async function handleDismissInsight(context, input) {
 // The analysis reads weeks of bills, so it runs after the command's transaction and holds no locks.
 export const generateInsights = {
   access: 'insight.view',
-  schema: storeSchema,
+  schema: storeIdSchema,
   handler: () => ({}),
   complete: (context, { storeId }) => generateAllInsights(context, storeId),
 };

@@ -1,6 +1,6 @@
 import { queryStoreTables } from '../../domain/queries/core.js';
 import { queryInvitations, queryUsers } from '../../domain/queries/staff.js';
-import { storeIdSchema } from '../../domain/setup/schemas.js';
+import { storeIdSchema } from '../../domain/schemas.js';
 
 async function handleGetSetupProgress({ documents }, { storeId }) {
   const hasMatch = async (spec) => (await documents.list({ ...spec, limit: 1 })).length > 0;
