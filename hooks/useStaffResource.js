@@ -9,7 +9,6 @@ import { selectAccountState, setAllStoresSelected, setSelectedStore } from '../s
 import { useIsOnline } from './useIsOnline';
 import { useCollection, useDocument } from './useSubscription';
 
-const CACHED = { isCached: true };
 const RETRY_DELAY_MS = 5000;
 
 /** While online, measures the clock offset and renews the token whenever the user document is ahead of it. */
@@ -42,11 +41,11 @@ export function useStaffResource() {
   const dispatch = useDispatch();
   const { account } = useAccount();
   const { claimsVersion, storeId, isAllStoresSelected } = useSelector(selectAccountState);
-  const userResource = useDocument(`users/${account.id}`, CACHED);
+  const userResource = useDocument(`users/${account.id}`, { isCached: true });
   const resource = combineResources({
     user: userResource,
-    chain: useDocument('', CACHED),
-    chainStores: useCollection(queryStores(), CACHED),
+    chain: useDocument('', { isCached: true }),
+    chainStores: useCollection(queryStores(), { isCached: true }),
   });
   useServerHandshake(userResource.data, claimsVersion);
 

@@ -4,6 +4,7 @@ import { useCommandForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useDocument } from '../../hooks/useSubscription';
 import { sizes } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { FormBody } from '../form/FormBody';
 import { TextField } from '../form/TextField';
@@ -75,7 +76,7 @@ function RequestReview({ request, onBack }) {
           <ListRow
             leading={<Avatar name={request.reviewerName} tone="accent" />}
             title={t(`approvals.reviewedBy.${request.status}`, { name: request.reviewerName })}
-            subtitle={[formatDateTime(request.reviewedAt, store.timezone), request.comment].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([formatDateTime(request.reviewedAt, store.timezone), request.comment])}
           />
         )}
       </RowGroup>

@@ -1,5 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { formatShiftTimes } from '../../lib/attendance/formatAttendance';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ListRow } from '../ui/ListRow';
 
 const STATUS_ICONS = {
@@ -20,7 +21,7 @@ export function ShiftRow({ shift, showsName = false, onPress }) {
     <ListRow
       {...STATUS_ICONS[shift.status]}
       title={showsName ? shift.userName : dateText}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={shift.status === 'complete' ? formatMinutes(shift.minutes) : undefined}
       onPress={onPress}
     />

@@ -2,6 +2,7 @@ import { CORRECTION_WINDOW_DAYS, isCorrectable } from '../../domain/attendance/r
 import { estimateMissingPunch } from '../../domain/attendance/shifts.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
@@ -27,7 +28,7 @@ function PunchRow({ type, shift, onCorrect }) {
       icon={`log-${type}`}
       tone={punch ? 'accent' : 'warning'}
       title={t(`attendance.punchTypes.${type}`)}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         canCorrect && (
           <Chip label={t(punch ? 'attendance.fixTime' : 'attendance.addTime')} onPress={() => onCorrect(correction)} />

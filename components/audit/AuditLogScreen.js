@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAuditText } from '../../hooks/audit/useAuditText';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery, useServerQuery } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Avatar } from '../ui/Avatar';
 import { ChipRow } from '../ui/ChipRow';
@@ -58,12 +59,12 @@ export function AuditLogScreen({ initialUserId = null }) {
   function renderEntry(entry) {
     const { action, userName, storeName, time, facts } = describeEntry(entry);
     const summary = facts.slice(0, SUMMARY_FACT_COUNT).map(({ field, text }) => (field === 'qty' ? `× ${text}` : text));
-    const byline = [userName, storeName].filter(Boolean).join(' · ');
+    const byline = joinDetails([userName, storeName]);
     return (
       <ListRow
         leading={<Avatar name={userName} />}
         title={action}
-        subtitle={[byline, [...new Set(summary)].join(' · ')].filter(Boolean).join('\n')}
+        subtitle={[byline, joinDetails([...new Set(summary)])].filter(Boolean).join('\n')}
         trailing={
           <Text variant="meta" color="muted">
             {time}

@@ -4,6 +4,7 @@ import { isUnsettled } from '../../domain/sessions/session.js';
 import { useFormat } from '../../hooks/useFormat';
 import { BILL_STATUS_STYLES } from '../../lib/design/checkout';
 import { spacing } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useColors } from '../../providers/ThemeProvider';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -41,9 +42,7 @@ export function BillSummary({ session, amountDue, isNew }) {
           <ValueRow isTotal label={t('checkout.giveChange')} value={formatMoney(receipt.change)} />
         </Card>
       )}
-      {closure && (
-        <Banner tone={statusStyle.tone} message={[closure.userName, closure.reason].filter(Boolean).join(' · ')} />
-      )}
+      {closure && <Banner tone={statusStyle.tone} message={joinDetails([closure.userName, closure.reason])} />}
       {reversal && isUnsettled(session) && (
         <Banner tone="warning" message={formatMessage('checkout.reverse.note', reversal)} />
       )}

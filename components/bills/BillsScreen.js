@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useNow';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { getBillRoute, getBillTitle } from '../../lib/checkout/billLabels';
 import { BILL_STATUS_STYLES, PAYMENT_METHOD_STYLES } from '../../lib/design/checkout';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { ChipRow } from '../ui/ChipRow';
 import { ListRow } from '../ui/ListRow';
@@ -33,8 +34,8 @@ function BillRow({ bill, onPress }) {
   return (
     <ListRow
       {...iconStyle}
-      title={[getBillTitle(t, bill), bill.memberName].filter(Boolean).join(' · ')}
-      subtitle={[formatTime(bill.closedAt), bill.receiptNumber].filter(Boolean).join(' · ')}
+      title={joinDetails([getBillTitle(t, bill), bill.memberName])}
+      subtitle={joinDetails([formatTime(bill.closedAt), bill.receiptNumber])}
       value={formatMoney(bill.amount)}
       valueColor={status === 'settled' ? 'text' : 'muted'}
       valueDetail={getPaymentText(t, bill)}

@@ -4,6 +4,7 @@ import { addDays, getStoreDateStart } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { STATUS_TONES } from '../../lib/bookings/bookingDisplay';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Column';
@@ -31,7 +32,7 @@ function ReservationRow({ reservation, onPress }) {
     <ListRow
       leading={period}
       title={guestName}
-      subtitle={[tableLabel, note].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([tableLabel, note])}
       label={[guestName, tableLabel, formatTime(startAt), statusLabel].join(', ')}
       trailing={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
       hasChevron={false}

@@ -1,6 +1,7 @@
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { getBillTitle } from '../../lib/checkout/billLabels';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { ResourceList } from '../ui/ResourceList';
@@ -15,7 +16,7 @@ function HistoryRow({ event, timezone }) {
   const { t, formatMoney, formatDateTime } = useFormat();
   const { userName, at, qty, reason, details } = event;
   const subject = details.subject && (qty ? `${details.subject} × ${qty}` : details.subject);
-  const detailText = [subject, reason].filter(Boolean).join(' · ');
+  const detailText = joinDetails([subject, reason]);
   return (
     <ListRow
       accessible

@@ -1,6 +1,7 @@
 import { negateAmount } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
 import { describeVariance, formatShiftHours } from '../../lib/closing/formatClosing';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
@@ -29,7 +30,7 @@ export function CountedShiftSheet({ shift, onClose }) {
           {label}
         </Text>
         <Text variant="meta" color="muted" align="center">
-          {[t('closing.countedBy', { name: shift.closedByName }), shift.note].filter(Boolean).join(' · ')}
+          {joinDetails([t('closing.countedBy', { name: shift.closedByName }), shift.note])}
         </Text>
       </Column>
       <Card>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { formatExceptionKind } from '../../lib/closing/formatClosing';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +16,7 @@ function ExceptionRow({ exception }) {
   return (
     <ListRow
       title={t(`closing.exceptionKinds.${kind}`)}
-      subtitle={[formatTime(at), subject, reason].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([formatTime(at), subject, reason])}
       value={amount === null ? duration : formatMoney(amount)}
     />
   );
@@ -52,7 +53,7 @@ export function StaffExceptions({ exceptionsByStaff }) {
             key={group.userId}
             leading={<Avatar name={group.userName} tone="warning" />}
             title={group.userName}
-            subtitle={group.kinds.map((kind) => formatExceptionKind(format, kind)).join(' · ')}
+            subtitle={joinDetails(group.kinds.map((kind) => formatExceptionKind(format, kind)))}
             onPress={() => setSelectedGroup(group)}
           />
         ))}

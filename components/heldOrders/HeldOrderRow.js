@@ -1,6 +1,7 @@
 import { useSessionTotals } from '../../hooks/sessions/useSessionTotals';
 import { useFormat } from '../../hooks/useFormat';
-import { formatSessionTitle, joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
+import { formatSessionTitle } from '../../lib/sessions/formatSession';
 import { ListRow } from '../ui/ListRow';
 
 export function HeldOrderRow({ session, onPress }) {

@@ -5,6 +5,7 @@ import { IMPORT_KINDS } from '../../domain/imports/importKinds.js';
 import { createSettingsSchema } from '../../domain/imports/schemas.js';
 import { useForm } from '../../hooks/useForm';
 import { sizes } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { getColumnLetters, IMPORT_TIMEOUT_MS } from '../../lib/imports/importDisplay';
 import { listPlatformOptions } from '../../lib/vouchers/voucherDisplay';
 import { useRuntime } from '../../providers/AccountProvider';
@@ -44,7 +45,7 @@ export function ImportColumnsScreen({ upload, onEncodingChange, onClose }) {
     { value: null, label: t('imports.noColumn') },
     ...headers.map((header, index) => ({
       value: index,
-      label: [getColumnLetters(index), header].filter(Boolean).join(' · '),
+      label: joinDetails([getColumnLetters(index), header]),
       detail: examples[index],
     })),
   ];

@@ -6,6 +6,7 @@ import { isPositiveAmount } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
 import { memberCardColors } from '../../lib/design/members';
 import { iconSizes, radius, spacing } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatPercentage } from '../../lib/members/formatPercentage';
 import { formatPoints } from '../../lib/members/formatPoints';
 import { Column } from '../ui/Column';
@@ -36,7 +37,7 @@ function TierBadge({ tier }) {
     <Row gap="xxs" style={STYLES.tierBadge}>
       <Feather name="award" size={iconSizes.small} color={memberCardColors.tierText} aria-hidden />
       <Text variant="meta" numberOfLines={1} style={STYLES.tierText}>
-        {[tier.name, discountText].filter(Boolean).join(' · ')}
+        {joinDetails([tier.name, discountText])}
       </Text>
     </Row>
   );

@@ -4,7 +4,7 @@ import { isRemovalReasonRequired } from '../../domain/sessions/goodsLineChanges.
 import { useSessionCommands } from '../../hooks/sessions/useSessionCommands';
 import { useFormat } from '../../hooks/useFormat';
 import { counterSizes } from '../../lib/design/counter';
-import { joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useRuntime } from '../../providers/AccountProvider';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';

@@ -1,6 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { usePackages } from '../../hooks/vouchers/usePackages';
-import { joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { OptionSheet } from '../ui/OptionSheet';
 
 /** Calls `onSelect` with the `package` field of a session. */

@@ -6,7 +6,7 @@ import { useTableSlots } from '../../hooks/sessions/useTableSlots';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { OptionSheet } from '../ui/OptionSheet';
 
 export function TransferSheet({ session, onClose }) {

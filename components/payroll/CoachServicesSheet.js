@@ -1,5 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatCommissionRule } from '../../lib/payroll/formatPay';
 import { useStaff } from '../../providers/StaffContext';
 import { ListRow } from '../ui/ListRow';
@@ -21,7 +22,7 @@ function ServiceRow({ service }) {
       icon={isReversal ? 'rotate-ccw' : 'target'}
       tone={isReversal ? 'danger' : 'held'}
       title={formatDate(service.date, 'medium')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={formatMoney(service.amount)}
       valueColor={isReversal ? 'danger' : 'text'}
       valueDetail={formatMinutes(Math.abs(service.billedMinutes))}

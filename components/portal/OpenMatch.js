@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useMembership } from '../../providers/MembershipContext';
 import { Badge } from '../ui/Badge';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -34,12 +35,7 @@ export function OpenMatch({ match, bookings }) {
   return (
     <>
       <RowGroup>
-        <ListRow
-          icon="award"
-          tone="warning"
-          title={match.name}
-          subtitle={[storeName, match.note].filter(Boolean).join(' · ')}
-        />
+        <ListRow icon="award" tone="warning" title={match.name} subtitle={joinDetails([storeName, match.note])} />
         {match.slots.map((slot) => {
           const state = getSlotState(slot, bookings);
           return (

@@ -1,5 +1,6 @@
 import { getCouponStatus } from '../../domain/promotions/coupon.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatCouponValue } from '../../lib/promotions/formatCouponValue';
 import { ListRow } from '../ui/ListRow';
 
@@ -20,7 +21,7 @@ export function CouponRow({ coupon, date, showsHolder = false, onPress }) {
       icon="tag"
       tone={TONE_BY_STATUS[status] ?? 'neutral'}
       title={coupon.name}
-      subtitle={[holderName, statusText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([holderName, statusText])}
       value={formatCouponValue(format, coupon)}
       valueColor={status === 'usable' ? 'accent' : 'muted'}
       onPress={onPress}

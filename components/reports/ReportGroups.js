@@ -5,6 +5,7 @@ import { getMonthRange } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatFigure } from '../../lib/reports/formatFigure';
 import { isSameYear } from '../../lib/reports/periodLabels';
 import { Button } from '../ui/Button';
@@ -50,7 +51,7 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
         key={group.id}
         title={formatName(group)}
         value={formatFigure(format, metric, group[metric])}
-        detail={details.join(' · ')}
+        detail={joinDetails(details)}
         fraction={group[metric] / largestCents}
         onPress={handlePress && (() => handlePress(group))}
       />

@@ -2,6 +2,7 @@ import { isPositiveAmount, ZERO_AMOUNT } from '../../domain/money.js';
 import { getColumnText } from '../../domain/reports/reportLabels.js';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ListRow } from '../ui/ListRow';
 
 const APPEARANCE_BY_KIND = {
@@ -17,14 +18,10 @@ const APPEARANCE_BY_KIND = {
 };
 const UNLABELLED_KINDS = ['settle', 'exchange'];
 
-function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function getRowTitle(row, type, t) {
   if (REPORTS[type].rowTarget === 'member') return row.memberName;
   const tableName = row.tableLabel ? t('reports.tableName', { label: row.tableLabel }) : t('reports.counterSale');
-  return joinParts([row.coachNames, tableName, row.memberName]);
+  return joinDetails([row.coachNames, tableName, row.memberName]);
 }
 
 function getAmountDetail(row, { t, formatMoney, formatMinutes }) {
@@ -32,7 +29,7 @@ function getAmountDetail(row, { t, formatMoney, formatMinutes }) {
   if (row.coachNames) return formatMinutes(Math.abs(row.billedMinutes));
   if (row.forfeitedAmount) return t('reports.forfeited', { amount: formatMoney(row.forfeitedAmount) });
   if (row.bonusAmount) {
-    return joinParts([row.giftNames, row.bonusAmount !== ZERO_AMOUNT && t('reports.figures.bonusSpentCents')]);
+    return joinDetails([row.giftNames, row.bonusAmount !== ZERO_AMOUNT && t('reports.figures.bonusSpentCents')]);
   }
   return getColumnText(row, 'methods', t);
 }
@@ -46,7 +43,7 @@ export function ReportRow({ type, row, showsStore, onPress }) {
     <ListRow
       {...APPEARANCE_BY_KIND[row.kind]}
       title={getRowTitle(row, type, t)}
-      subtitle={joinParts([
+      subtitle={joinDetails([
         !UNLABELLED_KINDS.includes(row.kind) && getColumnText(row, 'kind', t),
         `${format.formatDate(row.date)} ${row.time}`,
         showsStore ? row.storeName : row.staffName,

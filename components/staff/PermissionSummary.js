@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PERMISSION_GROUPS } from '../../domain/staff/permissionGroups.js';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { getPermissionText } from '../../lib/staff/permissionText';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -27,7 +28,7 @@ export function PermissionSummary({ permissions }) {
   return (
     <RowGroup>
       {groups.map(({ name, titles }) => (
-        <ListRow key={name} icon={GROUP_ICONS[name]} title={t(`roles.groups.${name}`)} subtitle={titles.join(' · ')} />
+        <ListRow key={name} icon={GROUP_ICONS[name]} title={t(`roles.groups.${name}`)} subtitle={joinDetails(titles)} />
       ))}
       <ListRow icon="clock" tone="neutral" title={t('roles.everyone')} subtitle={t('roles.everyoneHint')} />
     </RowGroup>

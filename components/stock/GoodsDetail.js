@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { openGoodsEditor } from '../../lib/stock/stockRoutes';
 import { useStaff } from '../../providers/StaffContext';
 import { Banner } from '../ui/Banner';
@@ -23,7 +24,7 @@ export function GoodsDetail({ goods, stock, isPane = false }) {
   const header = (
     <ScreenHeader
       title={goods.name}
-      subtitle={[category?.name, stock.store.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([category?.name, stock.store.name])}
       onBack={isPane ? null : undefined}
     >
       {canManage && <IconButton icon="edit-2" label={t('stock.editGoods')} onPress={() => openGoodsEditor(goods.id)} />}

@@ -1,4 +1,5 @@
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { Column } from '../ui/Column';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -7,12 +8,10 @@ import { STATUS_TONES, StockBadge } from './StockBadge';
 /** `row` comes from `useStockRows`. */
 export function GoodsRow({ row: { goods, qty, reserveQty, status }, isSelected, onPress }) {
   const { t, formatMoney, formatQty } = useStockFormat();
-  const prices = [
+  const prices = joinDetails([
     formatMoney(goods.price),
     goods.memberPrice && t('stock.memberPriceShort', { amount: formatMoney(goods.memberPrice) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const label = [
     goods.name,
     prices,

@@ -1,5 +1,6 @@
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { spacing } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { Column } from '../ui/Column';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
@@ -21,10 +22,6 @@ function getMoveType(move) {
   return move.kind;
 }
 
-function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** A StockMove as the store `stock.store` sees it. `showsGoods` is for a list that mixes goods. */
 export function MoveRow({ move, stock: { store, warehouses }, showsGoods = false }) {
   const { t, formatDateTime, formatMoney, formatQty, formatQtyChange, formatWarehouse } = useStockFormat();
@@ -38,21 +35,21 @@ export function MoveRow({ move, stock: { store, warehouses }, showsGoods = false
     .map((warehouse) => formatWarehouse(warehouse, store.id))
     .join(' → ');
   const detailLines = [
-    joinParts(
+    joinDetails([
       move.kind !== 'sale' && warehousePath,
       type === 'purchase' && move.unitCost && t('stock.each', { amount: formatMoney(move.unitCost) }),
       type === 'count' &&
         t('stock.countedOfExpected', { counted: formatQty(move.countedQty), expected: formatQty(move.expectedQty) }),
-    ),
+    ]),
     move.note,
-    joinParts(formatDateTime(move.at, store.timezone), move.byUserName),
+    joinDetails([formatDateTime(move.at, store.timezone), move.byUserName]),
   ];
   return (
     <Row accessible align="flex-start" gap="sm" style={ROW_STYLE}>
       <IconTile {...MOVE_ICONS[type]} />
       <Column gap="none" fill>
         <Row justify="space-between" align="flex-start">
-          <Text variant="strong">{joinParts(showsGoods && move.goodsName, t(`stock.moveTypes.${type}`))}</Text>
+          <Text variant="strong">{joinDetails([showsGoods && move.goodsName, t(`stock.moveTypes.${type}`)])}</Text>
           <Text variant="number" color={isApplied ? appliedColor : 'muted'} style={{ flexShrink: 0 }}>
             {qtyChange === 0 ? formatQty(move.qty) : formatQtyChange(qtyChange)}
           </Text>

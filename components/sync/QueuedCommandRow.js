@@ -1,5 +1,5 @@
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ListRow } from '../ui/ListRow';
 
 /** `detail` is the bill's name in a list of several bills, or the reason for a refusal. */

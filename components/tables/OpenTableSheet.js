@@ -5,7 +5,7 @@ import { useSessionCommands } from '../../hooks/sessions/useSessionCommands';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { playHaptic } from '../../lib/services/haptics';
-import { joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { CoachSheet } from '../order/CoachSheet';

@@ -3,7 +3,8 @@ import { MINUTE_MS } from '../../domain/time.js';
 import { useSessionTotals } from '../../hooks/sessions/useSessionTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { tileAmountType } from '../../lib/design/counter';
-import { formatHoursMinutes, joinDetails } from '../../lib/sessions/formatSession';
+import { joinDetails } from '../../lib/i18n/joinDetails';
+import { formatHoursMinutes } from '../../lib/sessions/formatSession';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 

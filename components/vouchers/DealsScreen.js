@@ -1,6 +1,7 @@
 import { queryDeals } from '../../domain/queries/vouchers.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useCollection } from '../../hooks/useSubscription';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { DealSheet } from './DealSheet';
 import { OfferListScreen } from './OfferListScreen';
 
@@ -13,7 +14,7 @@ export function DealsScreen() {
       resource={useCollection(queryDeals())}
       EditSheet={DealSheet}
       getRowProps={({ platform, packageId, faceValue, settleValue }) => ({
-        subtitle: [t(`platforms.${platform}`), packageId && t('vouchers.tableTime')].filter(Boolean).join(' · '),
+        subtitle: joinDetails([t(`platforms.${platform}`), packageId && t('vouchers.tableTime')]),
         value: formatMoney(faceValue),
         valueDetail: formatMessage('vouchers.deals.youGet', { amount: settleValue }),
       })}

@@ -6,13 +6,11 @@ import { mapResource } from '../../lib/resourceState';
 import { useNow } from '../useNow';
 import { useDocuments } from '../useSubscription';
 
-const CACHED = { isCached: true };
-
 /** The live result of `buildDashboard` as a resource, kept on the device for offline use. */
 export function useDashboard(stores, period) {
   const now = useNow(MINUTE_MS);
   const plan = useMemo(() => planDashboard({ stores, period, now }), [stores, period, now]);
-  const resource = useDocuments(plan.paths, CACHED);
+  const resource = useDocuments(plan.paths, { isCached: true });
   // Figures that stopped updating are compared with the previous period up to the time at which they stopped.
   const staleAt = resource.isStale ? resource.updatedAt : null;
   return useMemo(() => {

@@ -4,13 +4,11 @@ import { useStaff } from '../../providers/StaffContext';
 import { useCollection } from '../useSubscription';
 import { useStoreSessions } from './useStoreSessions';
 
-const CACHED = { isCached: true };
-
 /** The selected store's coaches as `{ id, name, rateCentsPerHour, isBusy }`, by name. */
 export function useCoaches() {
   const { store } = useStaff();
-  const coaches = useCollection(queryActiveCoaches({ storeId: store.id }), CACHED).data ?? [];
-  const assignments = useCollection(queryCoachAssignments(), CACHED).data ?? [];
+  const coaches = useCollection(queryActiveCoaches({ storeId: store.id }), { isCached: true }).data ?? [];
+  const assignments = useCollection(queryCoachAssignments(), { isCached: true }).data ?? [];
   const sessions = useStoreSessions(store.id).data ?? [];
   // For this store the sessions are used, because they include queued starts and stops.
   const busyCoachIds = [

@@ -4,11 +4,9 @@ import { combineResources, mapResource } from '../../lib/resourceState';
 import { useFormat } from '../useFormat';
 import { useCollection } from '../useSubscription';
 
-const CACHED = { isCached: true };
-
 function useListByName(spec, includeInactive) {
   const { language } = useFormat();
-  const resource = useCollection(spec, CACHED);
+  const resource = useCollection(spec, { isCached: true });
   const { data } = resource;
   const sortedItems = useMemo(() => {
     const collator = new Intl.Collator(language);

@@ -1,5 +1,6 @@
 // The wording of a bill, shared by the screen and the printed receipt. A row is `{ label, value, details }`, all text.
 import { compareAmounts, isPositiveAmount, negateAmount, subtractAmount } from '../../domain/money.js';
+import { joinDetails } from '../i18n/joinDetails.js';
 
 function describeTableTime({ t, formatMoney, formatRate }, line, session) {
   const ratedMinutes = line.rateLines.reduce((total, rateLine) => total + rateLine.billedMinutes, 0);
@@ -70,7 +71,7 @@ export function listSubtotalRows(format, session, totals) {
 
 export function listPaymentRows({ t, formatMoney }, { payments, cashTendered, change }) {
   const paymentRows = payments.map(({ method, amount, voucherCode, reference }) => ({
-    label: [t(`paymentMethods.${method}`), voucherCode ?? reference].filter(Boolean).join(' · '),
+    label: joinDetails([t(`paymentMethods.${method}`), voucherCode ?? reference]),
     value: formatMoney(amount),
   }));
   if (!change || !isPositiveAmount(change)) return paymentRows;

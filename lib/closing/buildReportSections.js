@@ -1,5 +1,6 @@
 import { getMethodTotal, getNetCash } from '../../domain/closing/dayReport.js';
 import { subtractAmount, ZERO_AMOUNT } from '../../domain/money.js';
+import { joinDetails } from '../i18n/joinDetails';
 import { describeVariance, formatShiftHours } from './formatClosing';
 
 function buildVarianceRow(format, label, variance) {
@@ -64,9 +65,11 @@ function listMobileRows(format, report) {
 
 function listCarriedRows({ t, formatMoney, formatDateTime }, { carriedBills }) {
   return carriedBills.map(({ tableLabel, status, startedAt, amount }) => ({
-    label: [tableLabel ?? t('closing.counter'), t(`closing.billStatus.${status}`), formatDateTime(startedAt)].join(
-      ' · ',
-    ),
+    label: joinDetails([
+      tableLabel ?? t('closing.counter'),
+      t(`closing.billStatus.${status}`),
+      formatDateTime(startedAt),
+    ]),
     value: formatMoney(amount),
   }));
 }

@@ -1,19 +1,18 @@
 import html from 'html-template-tag';
+import { joinDetails } from '../i18n/joinDetails';
 import { renderPrintDocument } from '../printing/renderPrintDocument';
 
 export function describeStaffActivity(
   { t, formatCents, formatMinutes },
   { billCount, revenueCents, topupCents, coachMinutes, exceptionCount },
 ) {
-  return [
+  return joinDetails([
     billCount > 0 &&
       t('insights.performance.bills', { count: billCount, average: formatCents(Math.round(revenueCents / billCount)) }),
     coachMinutes > 0 && t('insights.performance.coaching', { time: formatMinutes(coachMinutes) }),
     topupCents > 0 && t('insights.performance.topups', { amount: formatCents(topupCents) }),
     exceptionCount > 0 && t('insights.performance.exceptions', { count: exceptionCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function renderPerformanceReport(format, { title, subtitle, staff }) {

@@ -13,10 +13,6 @@ export function formatTimer(durationMs) {
   return `${formatHoursMinutes(Math.floor(secondCount / 60))}:${padTwoDigits(secondCount % 60)}`;
 }
 
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function formatSessionTitle(t, { tableId, tableLabel }) {
   if (!tableLabel) return t('order.counterSale');
   return t(tableId ? 'order.tableTitle' : 'order.detachedTitle', { label: tableLabel });

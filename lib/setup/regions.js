@@ -4,6 +4,7 @@ import { getName, registerLocale } from 'i18n-iso-countries/index.js';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import chineseCountries from 'i18n-iso-countries/langs/zh.json';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+import { joinDetails } from '../i18n/joinDetails.js';
 
 registerLocale(englishCountries);
 registerLocale(chineseCountries);
@@ -39,7 +40,7 @@ export function listCountryOptions(language) {
 export function listCurrencyOptions(language) {
   return [...new Set(COUNTRIES.map(getCountryCurrency))].sort().map((currency) => ({
     value: currency,
-    label: [currency, getCurrencySymbol(currency)].filter(Boolean).join(' · '),
+    label: joinDetails([currency, getCurrencySymbol(currency)]),
     detail: COUNTRIES.filter((country) => getCountryCurrency(country) === currency)
       .map((country) => getCountryName(country, language))
       .join(', '),

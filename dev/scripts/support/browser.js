@@ -75,13 +75,14 @@ export async function startBrowserApp({ ports }) {
   }
 
   return {
-    /** A page with its own storage, signed in as `loginEmail` when that is given. */
-    async openPage({ loginEmail, route = '/', choosesStore = true, ...contextOptions }) {
+    /** A page with its own storage, signed in as `loginEmail` when that is given. `beforeLoad` receives the page. */
+    async openPage({ loginEmail, route = '/', choosesStore = true, beforeLoad, ...contextOptions }) {
       const loginKey = `${loginEmail} ${choosesStore}`;
       if (loginEmail && !storageStatesByLogin.has(loginKey)) {
         storageStatesByLogin.set(loginKey, await loadSignedInStorage(loginEmail, choosesStore));
       }
       const page = await createPage({ storageState: storageStatesByLogin.get(loginKey), ...contextOptions });
+      await beforeLoad?.(page);
       await page.goto(route);
       return page;
     },
