@@ -10,7 +10,7 @@ import { TileList } from '../tables/TileList';
 import { Banner } from '../ui/Banner';
 import { CoachTile } from './CoachTile';
 import { GoodsGroupChips } from './GoodsGroupChips';
-import { GoodsSearchField } from './GoodsSearchField';
+import { QuickAddField } from './QuickAddField';
 import { GoodsTile } from './GoodsTile';
 import { NoGoods } from './NoGoods';
 import { OrderLines } from './OrderLines';
@@ -66,7 +66,7 @@ export function OrderBody({ session, totals, isPane, searchInputRef, onAddGoods 
       {showsBill && session.note !== '' && <Banner tone="neutral" icon="edit-3" message={session.note} />}
       {showsBill && session.pendingReduction && <Banner icon="clock" message={t('order.awaitingApproval')} />}
       {showsBill && <OrderLines session={session} totals={totals} goods={goods} onAddGoods={onAddGoods} />}
-      <GoodsSearchField
+      <QuickAddField
         inputRef={searchInputRef}
         goods={goods}
         value={searchText}

@@ -14,9 +14,9 @@ import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { CoachSheet } from './CoachSheet';
+import { CoachPickerSheet } from './CoachPickerSheet';
 import { DetachSheet } from './DetachSheet';
-import { PackageSheet } from './PackageSheet';
+import { PackagePickerSheet } from './PackagePickerSheet';
 import { PackageVoucherSheet } from './PackageVoucherSheet';
 import { TransferSheet } from './TransferSheet';
 
@@ -33,8 +33,8 @@ function listActionGroups({ session, commands, can, isVoidAllowed }) {
     !member &&
       can('member.view') && { name: 'member', icon: 'user', NextSheet: MemberPickerSheet, onSelect: setMember },
     member && { name: 'removeMember', icon: 'user-x', detail: member.name, runCommand: () => setMember(null) },
-    tableId && !session.heldAt && { name: 'coach', icon: 'award', NextSheet: CoachSheet, onSelect: startCoach },
-    canAddPackage && { name: 'package', icon: 'clock', NextSheet: PackageSheet, onSelect: setPackage },
+    tableId && !session.heldAt && { name: 'coach', icon: 'award', NextSheet: CoachPickerSheet, onSelect: startCoach },
+    canAddPackage && { name: 'package', icon: 'clock', NextSheet: PackagePickerSheet, onSelect: setPackage },
     canAddPackage && { name: 'voucher', icon: 'maximize', NextSheet: PackageVoucherSheet, onSelect: setPackage },
     session.package && {
       name: 'removePackage',

@@ -8,8 +8,8 @@ import { playHaptic } from '../../lib/services/haptics';
 import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
-import { CoachSheet } from '../order/CoachSheet';
-import { PackageSheet } from '../order/PackageSheet';
+import { CoachPickerSheet } from '../order/CoachPickerSheet';
+import { PackagePickerSheet } from '../order/PackagePickerSheet';
 import { PackageVoucherSheet } from '../order/PackageVoucherSheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -20,8 +20,8 @@ import { Sheet } from '../ui/Sheet';
 
 const OPTIONS = [
   { name: 'member', field: 'member', icon: 'user', tone: 'accent', Picker: MemberPickerSheet, access: 'member.view' },
-  { name: 'coach', field: 'coach', icon: 'award', tone: 'info', Picker: CoachSheet },
-  { name: 'package', field: 'sessionPackage', icon: 'clock', tone: 'warning', Picker: PackageSheet },
+  { name: 'coach', field: 'coach', icon: 'award', tone: 'info', Picker: CoachPickerSheet },
+  { name: 'package', field: 'sessionPackage', icon: 'clock', tone: 'warning', Picker: PackagePickerSheet },
   { name: 'voucher', field: 'sessionPackage', icon: 'maximize', tone: 'held', Picker: PackageVoucherSheet },
 ];
 

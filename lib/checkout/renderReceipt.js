@@ -1,25 +1,9 @@
 import html from 'html-template-tag';
+import { joinDetails } from '../i18n/joinDetails';
 import { renderPrintDocument } from '../printing/renderPrintDocument';
+import { renderTable } from '../printing/renderTable';
 import { getBillTitle } from './billLabels';
 import { listDetailRows, listLineRows, listPaymentRows, listSubtotalRows } from './describeBill';
-
-function renderRow({ label, value, details = [] }) {
-  const detailRows = details.map(
-    (detail) =>
-      html`<tr>
-        <td colspan="2" class="muted">${detail}</td>
-      </tr>`,
-  );
-  return html`<tr>
-      <td>${label}</td>
-      <td class="amount">${value}</td>
-    </tr>
-    $${detailRows.join('')}`;
-}
-
-function renderRows(rows) {
-  return rows.map(renderRow).join('');
-}
 
 function renderDetail({ label, value }) {
   return html`<p class="muted">${label}: ${value}</p>`;
@@ -31,20 +15,19 @@ export function renderReceipt(format, { session, chainName, storeName, paperWidt
   const { receipt, timezone } = session;
   const title = t('checkout.receiptNumber', { number: receipt.number });
   const settledText = `${formatInstantDate(receipt.settledAt, 'long', timezone)} ${formatTime(receipt.settledAt, timezone)}`;
+  const rows = [
+    ...listLineRows(format, session, receipt),
+    ...listSubtotalRows(format, session, receipt),
+    { label: t('common.total'), value: formatMoney(receipt.amountDue), isTotal: true },
+    ...listPaymentRows(format, receipt),
+  ];
   const body = html`<div class="center">
       <h1>${chainName}</h1>
-      <p>${storeName} · ${getBillTitle(t, session)}</p>
+      <p>${joinDetails([storeName, getBillTitle(t, session)])}</p>
       <p>${settledText}</p>
       <p><b>${isCopy ? t('checkout.receiptCopy', { title }) : title}</b></p>
     </div>
-    <table>
-      $${renderRows([...listLineRows(format, session, receipt), ...listSubtotalRows(format, session, receipt)])}
-      <tr class="total">
-        <td>${t('common.total')}</td>
-        <td class="amount">${formatMoney(receipt.amountDue)}</td>
-      </tr>
-      $${renderRows(listPaymentRows(format, receipt))}
-    </table>
+    $${renderTable(rows)}
     $${listDetailRows(format, session).map(renderDetail).join('')}
     <h2 class="center">${t('checkout.thankYou')}</h2>`;
   return { title, html: renderPrintDocument({ title, body, paperWidthMm }) };

@@ -2,7 +2,7 @@ import { useCoaches } from '../../hooks/sessions/useCoaches';
 import { useFormat } from '../../hooks/useFormat';
 import { OptionSheet } from '../ui/OptionSheet';
 
-export function CoachSheet({ onSelect, onClose }) {
+export function CoachPickerSheet({ onSelect, onClose }) {
   const { t, formatRate } = useFormat();
   const coaches = useCoaches();
   const freeCoaches = coaches.filter(({ isBusy }) => !isBusy);

@@ -12,7 +12,7 @@ function createNoMatchError(text) {
 }
 
 /** The return key, which a USB scanner also sends, adds the goods with that barcode or else `bestMatch`. */
-export function GoodsSearchField({ inputRef, goods, value, bestMatch, onChangeText, onAddGoods }) {
+export function QuickAddField({ inputRef, goods, value, bestMatch, onChangeText, onAddGoods }) {
   const { t } = useTranslation();
   const { showError } = useFeedback();
 

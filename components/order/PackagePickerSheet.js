@@ -4,7 +4,7 @@ import { joinDetails } from '../../lib/i18n/joinDetails';
 import { OptionSheet } from '../ui/OptionSheet';
 
 /** Calls `onSelect` with the `package` field of a session. */
-export function PackageSheet({ onSelect, onClose }) {
+export function PackagePickerSheet({ onSelect, onClose }) {
   const { t, formatMinutes, formatMoney } = useFormat();
   const packages = usePackages().data ?? [];
 
