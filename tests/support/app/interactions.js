@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits for the enabled control with the accessible `name` and presses it. A sheet's control wins over one behind it. */
 export async function pressButton(name, role = 'button') {
@@ -19,4 +19,9 @@ export async function typeInto(label, text) {
 export async function expectText(text) {
   const [element] = await screen.findAllByText(text);
   expect(element).toBeOnTheScreen();
+}
+
+/** Waits until `text` is gone. `toBeNull` would serialise the React tree on each failed poll, blocking for seconds. */
+export async function expectNoText(text) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
