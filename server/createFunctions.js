@@ -9,7 +9,7 @@ import { createPortalFunctions } from './portal/createPortalFunctions.js';
 
 const DISPATCHER_OPTIONS = { memory: '1GiB', timeoutSeconds: 300 };
 
-/** `services` is `{ firestore, auth, clock, generateId, emailService, smsService, pushService, passwordService, isAllowedOwner }`. */
+/** `services` is `{ firestore, auth, clock, generateId, logger, emailService, smsService, pushService, passwordService, isAllowedOwner }`. */
 export function createFunctions(services) {
   return {
     executeCommand: createCallable((request) => dispatchCommand({ services, commands }, request), DISPATCHER_OPTIONS),

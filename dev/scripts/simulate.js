@@ -1,7 +1,7 @@
 // Usage: npm run simulate -- [--seed N] [--commands N] [--concurrency N] [--break-replay]
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
-import { getEmulatorServices } from '../server/emulatorServices.js';
+import { getIsolatedServices } from '../server/emulatorServices.js';
 import { listViolations } from '../simulation/checks/index.js';
 import { runSimulation } from '../simulation/runSimulation.js';
 import { runScript, SetupError } from './support/processes.js';
@@ -53,7 +53,7 @@ await runScript(async () => {
   };
   await runWithEmulators(async () => {
     console.log(`Simulating ${options.commandCount} commands with seed ${options.seed}...`);
-    const run = await runSimulation(getEmulatorServices(), { ...options, onProgress: createProgressPrinter() });
+    const run = await runSimulation(getIsolatedServices(), { ...options, onProgress: createProgressPrinter() });
     const violations = listViolations(run);
     printJournal(run.journal);
     for (const violation of violations.slice(0, MAX_PRINTED_VIOLATIONS)) console.error(violation);

@@ -11,13 +11,14 @@ function getEmulatorPasswordSettings() {
   };
 }
 
-export function createDevServices(app) {
+/** `printLine` receives each fake e-mail and SMS. */
+export function createDevServices(app, printLine = console.log) {
   const baseServices = createBaseServices(app);
   const { firestore } = baseServices;
   return {
     ...baseServices,
-    emailService: createFakeEmailService(firestore),
-    smsService: createFakeSmsService(firestore),
+    emailService: createFakeEmailService(firestore, printLine),
+    smsService: createFakeSmsService(firestore, printLine),
     pushService: createFakePushService(firestore),
     passwordService: createPasswordService(getEmulatorPasswordSettings),
     isAllowedOwner: () => true,

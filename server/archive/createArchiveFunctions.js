@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { MINUTE_MS } from '../../domain/time.js';
 import { archiveChain } from './archiveChain.js';
@@ -12,9 +11,9 @@ async function archiveAllChains(services) {
   for (const { id: chainId } of await services.firestore.collection('chains').listDocuments()) {
     if (shouldStop()) return;
     try {
-      logger.info(`archived chain ${chainId}`, await archiveChain(services, chainId, { shouldStop }));
+      services.logger.info(`archived chain ${chainId}`, await archiveChain(services, chainId, { shouldStop }));
     } catch (error) {
-      logger.error(`archiving chain ${chainId} failed; the next run resumes it`, error);
+      services.logger.error(`archiving chain ${chainId} failed; the next run resumes it`, error);
     }
   }
 }

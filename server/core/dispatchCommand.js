@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import stringify from 'fast-json-stable-stringify';
-import { logger } from 'firebase-functions';
 import { z } from 'zod';
 import { omitSecrets } from '../../domain/commands.js';
 import { DomainError } from '../../domain/errors.js';
@@ -128,7 +127,8 @@ export async function dispatchCommand({ services, commands }, { auth, data }) {
   const committedContext = { ...baseContext, documents: createChainReader(services.firestore, chainId) };
   const outcomes = await Promise.allSettled(followUps.map(async (followUp) => followUp(committedContext)));
   for (const { status, reason } of outcomes) {
-    if (status === 'rejected') logger.error(`follow-up of ${commandName} failed (requestId=${requestId})`, reason);
+    if (status === 'rejected')
+      services.logger.error(`follow-up of ${commandName} failed (requestId=${requestId})`, reason);
   }
   const completedResult = await definition.complete?.(committedContext, input, result);
   return { result: completedResult ?? result, serverTime: now };

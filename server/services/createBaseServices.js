@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions';
 import { createPushService } from './createPushService.js';
 
 /** The services that need no setting beyond the Firebase app. */
@@ -12,6 +13,7 @@ export function createBaseServices(app) {
     auth: getAuth(app),
     clock: { getTime: () => Date.now() },
     generateId: randomUUID,
+    logger,
     pushService: createPushService(firestore),
   };
 }

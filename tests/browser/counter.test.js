@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startBrowserApp } from '../../dev/scripts/support/browser.js';
+import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
 import { createTestChain } from '../support/createTestChain.js';
 
 const VIEWPORT = { width: 1280, height: 800 };
@@ -15,7 +16,7 @@ before(async () => {
 after(() => app.close());
 
 async function openCounter() {
-  const chain = await createTestChain({ startTime: Date.now() });
+  const chain = await createTestChain({ startTime: Date.now(), baseServices: getEmulatorServices() });
   await chain.owner.execute('saveGoods', { name: 'Cola', price: '5', barcode: COLA_BARCODE });
   await chain.owner.execute('saveGoods', { name: 'Peanuts', price: '8' });
   const page = await app.openPage({ loginEmail: chain.cashier.email, viewport: VIEWPORT });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startBrowserApp } from '../../dev/scripts/support/browser.js';
+import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
 import { signInByPhone } from '../../dev/scripts/support/signInByPhone.js';
 import { getHallRoute } from '../../domain/portal/hallLink.js';
 import { addDays, getWallClock } from '../../domain/time.js';
@@ -15,7 +16,7 @@ before(async () => {
 after(() => app.close());
 
 test("a guest goes from the hall's link to a booked match", async () => {
-  const chain = await createTestChain({ startTime: Date.now() });
+  const chain = await createTestChain({ startTime: Date.now(), baseServices: getEmulatorServices() });
   const { date } = getWallClock({ timestampMs: Date.now(), timezone: 'Asia/Shanghai' });
   await chain.manager.execute('saveMatch', {
     storeId: chain.storeId,

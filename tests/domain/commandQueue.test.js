@@ -53,12 +53,12 @@ for (const reason of ['NETWORK_ERROR', 'TIMEOUT', 'STALE_TOKEN']) {
 }
 
 test('a failed replay is retried by a timer', async (testContext) => {
-  testContext.mock.timers.enable({ apis: ['setTimeout'] });
+  const setTimeoutMock = testContext.mock.method(globalThis, 'setTimeout', () => {});
   const { enqueueCommand, goOnline, listStatuses } = await createDevice(testContext, { failures: { a: ['TIMEOUT'] } });
   await enqueueCommand('a');
   await goOnline();
-  testContext.mock.timers.tick(3000);
-  await new Promise(setImmediate);
+  const [runRetry] = setTimeoutMock.mock.calls.at(-1).arguments;
+  await runRetry();
   assert.deepEqual(listStatuses(), ['acknowledged']);
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createActor } from '../../dev/server/createActor.js';
-import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
+import { getIsolatedServices } from '../../dev/server/emulatorServices.js';
 import { settleInCash } from '../support/checkoutFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import { openTable } from '../support/sessionFixtures.js';
@@ -13,7 +13,7 @@ const STORE_SETTINGS = { name: 'Harbour', openHour: 6, timezone: 'Asia/Urumqi' }
 const OWNER_EMAIL = 'owner@baize.test';
 
 function createChainAs(auth, chainId = randomUUID()) {
-  const services = { ...getEmulatorServices(), isAllowedOwner: (email) => email === OWNER_EMAIL };
+  const services = { ...getIsolatedServices(), isAllowedOwner: (email) => email === OWNER_EMAIL };
   return createActor(services, auth).execute('createChain', { ...CHAIN_SETTINGS, chainId, ownerName: 'Zhou Wei' });
 }
 

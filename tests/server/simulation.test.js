@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
-import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
+import { getIsolatedServices } from '../../dev/server/emulatorServices.js';
 import { listViolations } from '../../dev/simulation/checks/index.js';
 import { runSimulation } from '../../dev/simulation/runSimulation.js';
 
@@ -9,7 +9,7 @@ const OPTIONS = { seed: 1, concurrency: 1 };
 let run;
 
 before(async () => {
-  run = await runSimulation(getEmulatorServices(), { ...OPTIONS, commandCount: 300 });
+  run = await runSimulation(getIsolatedServices(), { ...OPTIONS, commandCount: 300 });
 });
 
 test('a short run with faults ends without a violation', () => {
@@ -25,7 +25,7 @@ test('the short run meets each main kind of fault', () => {
 });
 
 test('a server that forgets request ids is caught applying commands twice', async () => {
-  const brokenRun = await runSimulation(getEmulatorServices(), { ...OPTIONS, commandCount: 100, isReplayBroken: true });
+  const brokenRun = await runSimulation(getIsolatedServices(), { ...OPTIONS, commandCount: 100, isReplayBroken: true });
   assert.match(listViolations(brokenRun).join('\n'), /units of goods on session/);
 });
 

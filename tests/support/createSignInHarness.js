@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeEmailService } from '../../dev/fakes/createFakeEmailService.js';
 import { createFakeSmsService } from '../../dev/fakes/createFakeSmsService.js';
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
-import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
+import { getIsolatedServices } from '../../dev/server/emulatorServices.js';
 import { createAccountFunctions } from '../../server/accounts/createAccountFunctions.js';
 import { createChainReader } from '../../server/core/chainDocuments.js';
 import { readLastCode } from './accountFixtures.js';
@@ -17,7 +17,7 @@ function getTokenUserId(token) {
  * chain's `clock`. A refusal throws an Error with its `reason` and `values`.
  */
 export function createSignInHarness(serviceOverrides = {}) {
-  const { firestore, ...emulatorServices } = getEmulatorServices();
+  const { firestore, ...emulatorServices } = getIsolatedServices();
   const printedLines = [];
   const printLine = (line) => printedLines.push(line);
   const services = {

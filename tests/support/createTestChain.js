@@ -1,7 +1,8 @@
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
 import { loadStaffActor } from '../../dev/server/createActor.js';
 import { createSampleChain } from '../../dev/server/createSampleChain.js';
-import { getEmulatorServices } from '../../dev/server/emulatorServices.js';
+import { createFakeLogger } from '../../dev/fakes/createFakeLogger.js';
+import { getIsolatedServices } from '../../dev/server/emulatorServices.js';
 import { createChainReader } from '../../server/core/chainDocuments.js';
 
 /** Friday 8 January 2027, 14:00 in Shanghai. */
@@ -10,11 +11,16 @@ export const TEST_DATE = '2027-01-08';
 
 /**
  * The chain of `createSampleChain`, with a stopped `clock`, `documents` to read with, and the actors `owner`,
- * `manager`, `cashier`, `coach` and `otherManager`.
+ * `manager`, `cashier`, `coach` and `otherManager`. For the app or a function to see the chain, pass
+ * `getEmulatorServices()` as `baseServices`.
  */
-export async function createTestChain({ startTime = TEST_START_TIME, ...options } = {}) {
+export async function createTestChain({
+  startTime = TEST_START_TIME,
+  baseServices = getIsolatedServices(),
+  ...options
+} = {}) {
   const clock = createFakeClock(startTime);
-  const services = { ...getEmulatorServices(), clock };
+  const services = { ...baseServices, clock, logger: createFakeLogger() };
   const { accounts, ...chain } = await createSampleChain(services, options);
   const actorEntries = await Promise.all(
     Object.entries(accounts).map(async ([key, { id }]) => [key, await loadStaffActor(services, chain.chainId, id)]),
