@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { ACCESS, hasAccess } from '../permissions.js';
-import { idSchema, noteSchema } from '../schemas.js';
+import { idSchema, noteSchema, storeIdSchema } from '../schemas.js';
 
-export const reviewRequestSchema = z.object({
-  storeId: idSchema,
-  requestId: idSchema,
+export const withdrawRequestSchema = storeIdSchema.extend({ requestId: idSchema });
+
+export const reviewRequestSchema = withdrawRequestSchema.extend({
   decision: z.enum(['approved', 'rejected']),
   comment: noteSchema,
 });

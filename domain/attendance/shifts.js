@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js';
 import { addDays, HOUR_MS, MINUTE_MS } from '../time.js';
 
 /** After this long, a clock-in counts as a missed clock-out and the next punch starts a new shift. */
@@ -62,13 +63,7 @@ function pairUserPunches(punches, now) {
  */
 export function pairPunches(punches, now) {
   const sortedPunches = [...punches].sort((left, right) => left.at - right.at);
-  const userIds = [...new Set(sortedPunches.map((punch) => punch.userId))];
-  return userIds.flatMap((userId) =>
-    pairUserPunches(
-      sortedPunches.filter((punch) => punch.userId === userId),
-      now,
-    ),
-  );
+  return [...groupBy(sortedPunches, 'userId').values()].flatMap((userPunches) => pairUserPunches(userPunches, now));
 }
 
 /** The dates whose punches `listShiftsInRange` needs: a shift may cross the start of a business day. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js';
 import { fromCents, subtractAmount, sumAmounts } from '../money.js';
 import { PAYMENT_METHODS } from '../sessions/payments.js';
 import { calculateSessionTotals } from '../sessions/sessionTotals.js';
@@ -63,8 +64,7 @@ export function buildCashFigures({ date, entries, shifts }) {
 }
 
 function listGroups(items, field) {
-  const keys = [...new Set(items.map((item) => item[field]))];
-  return keys.map((key) => items.filter((item) => item[field] === key));
+  return [...groupBy(items, field).values()];
 }
 
 function summariseKind(exceptions) {

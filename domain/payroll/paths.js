@@ -1,5 +1,7 @@
+export const DEFAULT_RULE_ID = 'default';
+
 export function getCommissionRulePath(coachId) {
-  return `commissionRules/${coachId ?? 'default'}`;
+  return `commissionRules/${coachId ?? DEFAULT_RULE_ID}`;
 }
 
 export function getPaySettingsPath(userId) {

@@ -20,16 +20,6 @@ export function queryUnsettledSessions({ storeId }) {
   };
 }
 
-export function queryUsersWithPermission({ permission }) {
-  return {
-    path: 'users',
-    where: [
-      ['permissions', 'array-contains', permission],
-      ['active', '==', true],
-    ],
-  };
-}
-
 export function queryLedgerEntries({ storeId, startDate, endDate, kind }) {
   return {
     path: 'ledgerEntries',

@@ -2,6 +2,14 @@ export function queryPayrollUsers() {
   return { path: 'users' };
 }
 
+export function queryCommissionRules() {
+  return { path: 'commissionRules' };
+}
+
+export function queryPaySettings() {
+  return { path: 'paySettings' };
+}
+
 export function queryLatestPayrollPeriod() {
   return { path: 'payrollPeriods', orderBy: [['month', 'desc']], limit: 1 };
 }

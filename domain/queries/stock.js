@@ -32,3 +32,18 @@ export function queryStockMoves({ storeId, goodsId, kind }) {
     orderBy: [['at', 'desc']],
   };
 }
+
+export function queryDecreasedStockLevels({ warehouseId, startAt }) {
+  return {
+    path: 'stockLevels',
+    where: [
+      ['warehouseId', '==', warehouseId],
+      ['decreasedAt', '>=', startAt],
+    ],
+    orderBy: [['decreasedAt', 'asc']],
+  };
+}
+
+export function queryStockAlerts({ goodsId }) {
+  return { path: 'stockAlerts', where: [['goodsId', '==', goodsId]] };
+}

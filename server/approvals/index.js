@@ -1,3 +1,4 @@
 import { reviewRequest } from './reviewRequest.js';
+import { withdrawRequest } from './withdrawRequest.js';
 
-export const commands = { reviewRequest };
+export const commands = { reviewRequest, withdrawRequest };

@@ -2,7 +2,7 @@ import { correctionRequest, leaveRequest } from '../attendance/attendanceRequest
 import { discountRequest } from '../checkout/discountRequest.js';
 import { transferRequest } from '../stock/transferRequest.js';
 
-/** Each kind has `approve(context, request)` and may have `reject(context, request)`; both run in the review's transaction. */
+/** Each kind has `approve(context, request)` and may have `reject(context, request)`, which a withdrawal also runs. */
 export const REQUEST_KINDS = {
   discount: discountRequest,
   transfer: transferRequest,

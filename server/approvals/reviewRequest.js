@@ -1,17 +1,12 @@
 import { canReviewRequest, reviewRequestSchema } from '../../domain/approvals/review.js';
 import { DomainError } from '../../domain/errors.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { loadPendingRequest } from './loadPendingRequest.js';
 import { REQUEST_KINDS } from './requestKinds.js';
 
 async function handleReviewRequest(context, { storeId, requestId, decision, comment }) {
   const { documents, user, now } = context;
-  const request = await documents.getRequired(`requests/${requestId}`, { storeId });
-  if (request.isWithdrawn) throw new DomainError('REQUEST_WITHDRAWN', `request ${requestId} was withdrawn`);
-  if (request.status !== 'pending') {
-    throw new DomainError('ALREADY_REVIEWED', `request ${requestId} has status ${request.status}`, {
-      name: request.reviewerName,
-    });
-  }
+  const request = await loadPendingRequest(context, { storeId, requestId });
   if (!canReviewRequest(user, request))
     throw new DomainError('OWN_REQUEST', `user ${user.id} filed request ${requestId}`);
 

@@ -4,9 +4,12 @@ import { addMonths, getMonth, getMonthRange, getStoreDate } from '../../domain/t
 import { storeIdSchema } from '../../domain/schemas.js';
 import { loadShifts } from './punches.js';
 
-function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
+async function loadTeamMember(documents, { id, name }, { shifts, today }) {
   const userShifts = shifts.filter((shift) => shift.userId === id);
-  const leave = leaveRequests.find(({ userId, payload }) => userId === id && payload.startDate <= today)?.payload;
+  const leaveRequests = await documents.list(
+    queryLeaveRequests({ userId: id, statuses: ['approved'], startDate: today }),
+  );
+  const leave = leaveRequests.find(({ payload }) => payload.startDate <= today)?.payload;
   return {
     id,
     name,
@@ -21,19 +24,19 @@ function buildTeamMember({ id, name }, { shifts, leaveRequests, today }) {
 async function handleGetTeamAttendance({ documents, store, now }) {
   const today = getStoreDate(store, now);
   const { startDate } = getMonthRange(addMonths(getMonth(today), -1));
-  const [users, shifts, leaveRequests] = await Promise.all([
+  const [users, shifts] = await Promise.all([
     documents.list(queryActiveStoreUsers({ storeId: store.id })),
     loadShifts({ documents, now }, { storeId: store.id, startDate, endDate: today }),
-    documents.list(queryLeaveRequests({ statuses: ['approved'], startDate: today })),
   ]);
   // The owner is assigned to no store, and appears while on shift.
   const visitingUsers = shifts
     .filter(({ status, userId }) => status === 'running' && !users.some((user) => user.id === userId))
     .map(({ userId, userName }) => ({ id: userId, name: userName }));
+  const members = await Promise.all(
+    [...users, ...visitingUsers].map((user) => loadTeamMember(documents, user, { shifts, today })),
+  );
   return {
-    members: [...users, ...visitingUsers]
-      .map((user) => buildTeamMember(user, { shifts, leaveRequests, today }))
-      .sort((left, right) => left.name.localeCompare(right.name)),
+    members: members.sort((left, right) => left.name.localeCompare(right.name)),
     missedShifts: shifts.filter(isMissingPunch).sort((left, right) => right.date.localeCompare(left.date)),
   };
 }

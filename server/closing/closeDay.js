@@ -4,8 +4,9 @@ import { getClosedDatesPath, getDailyClosePath, getPendingClosePath } from '../.
 import { closeDaySchema } from '../../domain/closing/schemas.js';
 import { DomainError } from '../../domain/errors.js';
 import { getCloseMarkerPath } from '../../domain/paths.js';
-import { getMonth, getStoreDate } from '../../domain/time.js';
+import { getMonth, getStoreDate, getStoreDateStart } from '../../domain/time.js';
 import { runChainTransaction } from '../core/chainDocuments.js';
+import { sendMissedAlerts } from '../stock/lowStockAlerts.js';
 import { findOpenCashShift } from './cashShifts.js';
 import { computeDay } from './computeDay.js';
 import { repairSummaries } from './repairSummaries.js';
@@ -13,7 +14,7 @@ import { repairSummaries } from './repairSummaries.js';
 const MAX_STORED_DIFFERENCES = 100;
 
 /** Commits the marker that every money transaction reads, so that the ledger of `date` can no longer grow. */
-async function handleCloseDay({ documents, requestId, store, user, now }, { storeId, date, ...details }) {
+async function handleCloseDay({ documents, requestId, store, user, now, afterCommit }, { storeId, date, ...details }) {
   assertDateClosable(date, getStoreDate(store, now));
   const [marker, dailyClose] = await documents.getAll([
     getCloseMarkerPath(storeId, date),
@@ -37,6 +38,7 @@ async function handleCloseDay({ documents, requestId, store, user, now }, { stor
     closedBy: user.id,
     closedByName: user.name,
   });
+  afterCommit((context) => sendMissedAlerts(context, { store, startAt: getStoreDateStart(store, date) }));
 }
 
 /** Recomputes the day from the ledger and writes its DailyClose. It does nothing once that exists. */

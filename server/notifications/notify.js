@@ -1,5 +1,6 @@
-import { hasStore } from '../../domain/permissions.js';
-import { queryUsersWithPermission } from '../../domain/queries/core.js';
+import { hasAccess } from '../../domain/permissions.js';
+import { queryActiveStoreUsers } from '../../domain/queries/attendance.js';
+import { queryActiveAllStoreUsers } from '../../domain/queries/notifications.js';
 
 /**
  * A notification is `{ messageKey, params, route, messageId }`. The reader's device translates
@@ -17,7 +18,9 @@ export function notifyUsers(
 }
 
 export async function notifyPermissionHolders(context, { permission, storeId, exceptUserId }, notification) {
-  const holders = await context.documents.list(queryUsersWithPermission({ permission }));
-  const userIds = holders.filter((user) => hasStore(user, storeId) && user.id !== exceptUserId).map((user) => user.id);
-  await notifyUsers(context, userIds, notification);
+  const userLists = await Promise.all(
+    [queryActiveStoreUsers({ storeId }), queryActiveAllStoreUsers()].map((spec) => context.documents.list(spec)),
+  );
+  const holders = userLists.flat().filter((user) => hasAccess(user, permission) && user.id !== exceptUserId);
+  await notifyUsers(context, [...new Set(holders.map((user) => user.id))], notification);
 }

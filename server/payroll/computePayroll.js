@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/groupBy.js';
 import { findFinalisingError, isMonthLocked } from '../../domain/payroll/finalising.js';
 import { buildPayrollLine, calculateEarnings, hasPayActivity } from '../../domain/payroll/payrollLine.js';
 import { queryStores } from '../../domain/queries/core.js';
@@ -22,17 +23,18 @@ export async function computePayroll({ documents, now }, { month, userId }) {
   const source = { documents, stores, now };
   const lastFinalisedMonth = latestPeriod?.month ?? null;
   const [termsByUser, getActivity, revisions] = await Promise.all([
-    loadTerms(source, users),
+    loadTerms(source, { users, userId }),
     loadActivity(source, { month, userId }),
     lastFinalisedMonth === addMonths(month, -1) ? loadRevisions(source, { latestPeriod, userId }) : [],
   ]);
 
+  const revisionsByUser = groupBy(revisions, 'userId');
   const balancesByUser = {};
   const lines = [];
   for (const user of users) {
     const terms = termsByUser[user.id];
     const earnings = calculateEarnings({ month, terms, activity: getActivity(user.id) });
-    const adjustments = revisions.filter((revision) => revision.userId === user.id).map(({ adjustment }) => adjustment);
+    const adjustments = (revisionsByUser.get(user.id) ?? []).map(({ adjustment }) => adjustment);
     const line = buildPayrollLine({ user, month, earnings, adjustments });
     balancesByUser[user.id] = { terms, paid: earnings.components };
     if (isEmployedInMonth(user, month) || hasPayActivity(line)) lines.push(line);

@@ -1,6 +1,6 @@
 import { getStockLevelPath } from '../../domain/stock/stockLevels.js';
 import { getStoreDate } from '../../domain/time.js';
-import { scheduleLowStockAlerts } from './lowStockAlerts.js';
+import { scheduleAlertUpdates } from './lowStockAlerts.js';
 
 // A move is `{ kind, goodsId, name, qty, from, to }`, plus any field to store with it. `qty` is not negative.
 // `from` and `to` are warehouses as `{ id, storeId }`; either is omitted when goods enter or leave the chain.
@@ -33,7 +33,7 @@ export function writeStockMove({ documents, services, store, user, now }, { from
 
 /** Increments the levels without reading them, so that concurrent sales of the same goods do not conflict. */
 export function applyStockMoves(context, moves) {
-  const { documents } = context;
+  const { documents, now } = context;
   const changes = moves
     .flatMap(({ goodsId, qty, from, to }) => [
       { goodsId, warehouse: from, qtyChange: -qty },
@@ -44,10 +44,10 @@ export function applyStockMoves(context, moves) {
     documents.increment(
       getStockLevelPath(warehouse.id, goodsId),
       { qty: qtyChange },
-      { storeId: warehouse.storeId, warehouseId: warehouse.id, goodsId },
+      { storeId: warehouse.storeId, warehouseId: warehouse.id, goodsId, ...(qtyChange < 0 && { decreasedAt: now }) },
     );
   }
-  scheduleLowStockAlerts(context, changes, { isSale: moves.every(({ kind }) => kind === 'sale') });
+  scheduleAlertUpdates(context, changes, { isSale: moves.every(({ kind }) => kind === 'sale') });
 }
 
 /** Records approved `moves` at `context.store` and applies them. Reads nothing in the transaction. */

@@ -1,6 +1,7 @@
 import { DomainError } from '../../domain/errors.js';
 import { buildPriceHistory } from '../../domain/priceHistory.js';
 import { getPinyinInitials } from '../core/searchTerms.js';
+import { clearOutdatedAlerts } from './lowStockAlerts.js';
 
 /** Holds `{ goodsId }`, and makes a barcode unique in the chain. */
 export function getBarcodePath(barcode) {
@@ -23,11 +24,11 @@ export async function assertBarcodeUnused({ documents }, { barcode, goodsId }) {
 }
 
 /**
- * Writes goods with its barcode and price history, and reads nothing. `fields` is the output of `saveGoodsSchema`; an
- * undefined `cost` keeps the stored one. `previous` is the stored document, or null for new goods. The caller has
- * checked the category and the barcode.
+ * Writes goods with its barcode and price history, and reads nothing in the transaction. `fields` is the output of
+ * `saveGoodsSchema`; an undefined `cost` keeps the stored one. `previous` is the stored document, or null for new
+ * goods. The caller has checked the category and the barcode.
  */
-export function writeGoods({ documents, now }, { goodsId, previous, fields }) {
+export function writeGoods({ documents, now, afterCommit }, { goodsId, previous, fields }) {
   const { name, categoryId, price, memberPrice, warnLevel, barcode, cost, tracksStock, active } = fields;
   documents.set(`goods/${goodsId}`, {
     name,
@@ -42,6 +43,9 @@ export function writeGoods({ documents, now }, { goodsId, previous, fields }) {
     active,
   });
   if (cost !== undefined) documents.set(getGoodsCostPath(goodsId), { cost });
+  if (previous?.tracksStock && (!tracksStock || warnLevel < previous.warnLevel)) {
+    afterCommit((context) => clearOutdatedAlerts(context, { id: goodsId, tracksStock, warnLevel }));
+  }
   if (previous?.barcode === barcode) return;
   if (previous?.barcode) documents.delete(getBarcodePath(previous.barcode));
   if (barcode) documents.create(getBarcodePath(barcode), { goodsId });

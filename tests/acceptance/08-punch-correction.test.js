@@ -2,7 +2,8 @@ import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { pickTime } from '../support/app/pickTime';
 import { renderApp } from '../support/app/renderApp';
-import { getHallTime, recordPunchAt, setHallTime } from '../support/peopleFixtures';
+import { recordPunchAt } from '../support/attendanceFixtures';
+import { getHallTime, setHallTime } from '../support/hallTime';
 
 test("a correction for yesterday that the manager approves appears in the coach's records", async () => {
   const chain = await createTestChain();

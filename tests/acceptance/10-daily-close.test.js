@@ -2,7 +2,8 @@ import { getDailyClosePath } from '../../domain/closing/paths.js';
 import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
-import { holdSale, setHallTime, settleSale } from '../support/peopleFixtures';
+import { setHallTime } from '../support/hallTime';
+import { holdSale, settleSale } from '../support/saleFixtures';
 import { addGoods } from '../support/sessionFixtures';
 
 const DATE = '2027-01-08';

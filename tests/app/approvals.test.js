@@ -3,7 +3,7 @@ import { createFakeNotificationPresenter } from '../../dev/fakes/createFakeNotif
 import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
-import { requestLeave } from '../support/approvalFixtures';
+import { requestLeaveDates } from '../support/attendanceFixtures';
 
 /** The manager's app, once its inbox has loaded, and then a new request from the coach. */
 async function receiveRequest(notificationPresenter) {
@@ -11,7 +11,7 @@ async function receiveRequest(notificationPresenter) {
   await renderApp({ chain, actor: chain.manager, route: '/inbox', notificationPresenter });
   await expectText('No notifications');
   await pressButton('Back');
-  await requestLeave(chain);
+  await requestLeaveDates(chain, '2027-01-20', '2027-01-20');
   return screen.findByRole('button', { name: 'Notifications, 1 unread' });
 }
 
@@ -40,7 +40,7 @@ test('marking all as read clears the badge', async () => {
 
 test('a rejection keeps its comment', async () => {
   const chain = await createTestChain();
-  await requestLeave(chain);
+  await requestLeaveDates(chain, '2027-01-20', '2027-01-20');
   await renderApp({ chain, actor: chain.manager, route: '/approvals' });
   await pressButton(/^Lin Feng · Leave/);
   await typeInto('Comment', 'Tournament day');

@@ -2,17 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { queryPunches } from '../../domain/queries/attendance.js';
 import { loadShifts } from '../../server/attendance/punches.js';
+import { decideRequest } from '../support/approvalFixtures.js';
+import { recordPunchAt, recordShift, requestCorrection, requestLeaveDates } from '../support/attendanceFixtures.js';
 import { assertRefused } from '../support/billFixtures.js';
 import { createTestChain, TEST_START_TIME } from '../support/createTestChain.js';
-import {
-  decideRequest,
-  getHallTime,
-  recordPunchAt,
-  recordShift,
-  requestCorrection,
-  requestLeaveDates,
-  setHallTime,
-} from '../support/peopleFixtures.js';
+import { getHallTime, setHallTime } from '../support/hallTime.js';
 
 function listPunches(chain) {
   return chain.documents.list(queryPunches({ userId: chain.coach.id }));

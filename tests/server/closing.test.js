@@ -2,18 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../domain/time.js';
 import { assertRefused, getDailySummary, getStockQty } from '../support/billFixtures.js';
+import { countCashShift, openCashShift } from '../support/cashShiftFixtures.js';
 import { settleInCash } from '../support/checkoutFixtures.js';
 import { closeDay, createSettledDay, getDay, reopenDay } from '../support/closingFixtures.js';
 import { createTestChain, TEST_DATE } from '../support/createTestChain.js';
-import {
-  countCashShift,
-  holdSale,
-  openCashShift,
-  openSale,
-  reverseBill,
-  setHallTime,
-  settleSale,
-} from '../support/peopleFixtures.js';
+import { setHallTime } from '../support/hallTime.js';
+import { holdSale, openSale, reverseBill, settleSale } from '../support/saleFixtures.js';
 import { addGoods, changeSession, openTable } from '../support/sessionFixtures.js';
 
 const NEXT_DATE = '2027-01-09';

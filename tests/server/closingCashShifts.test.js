@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../domain/time.js';
 import { assertRefused, listByKind } from '../support/billFixtures.js';
+import { countCashShift, openCashShift } from '../support/cashShiftFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
-import { countCashShift, openCashShift, reverseBill, settleSale } from '../support/peopleFixtures.js';
+import { reverseBill, settleSale } from '../support/saleFixtures.js';
 
 function moveCash(chain, shiftKey, kind, amount) {
   return chain.cashier.execute('recordCashMovement', { ...shiftKey, kind, amount, reason: 'Ice' });

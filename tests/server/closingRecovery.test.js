@@ -7,7 +7,8 @@ import { dispatchCommand } from '../../server/core/dispatchCommand.js';
 import { assertRefused, getDailySummary } from '../support/billFixtures.js';
 import { closeDay, createSettledDay, getDay, reopenDay } from '../support/closingFixtures.js';
 import { TEST_DATE } from '../support/createTestChain.js';
-import { reverseBill, setHallTime, settleSale } from '../support/peopleFixtures.js';
+import { setHallTime } from '../support/hallTime.js';
+import { reverseBill, settleSale } from '../support/saleFixtures.js';
 
 /** Commits the marker and stops, as a server that crashes before `complete` does. */
 function interruptClose(chain, input) {

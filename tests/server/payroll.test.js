@@ -1,21 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { loadStaffActor } from '../../dev/server/createActor.js';
+import { decideRequest } from '../support/approvalFixtures.js';
+import { recordPunchAt, recordShift, requestCorrection, requestLeaveDates } from '../support/attendanceFixtures.js';
 import { assertRefused } from '../support/billFixtures.js';
 import { settleInCash } from '../support/checkoutFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
-import {
-  decideRequest,
-  finaliseMonth,
-  recordPunchAt,
-  recordShift,
-  requestCorrection,
-  requestLeaveDates,
-  reverseBill,
-  saveBasePay,
-  setHallTime,
-  settleCoachedTable,
-} from '../support/peopleFixtures.js';
+import { setHallTime } from '../support/hallTime.js';
+import { finaliseMonth, saveBasePay, settleCoachedTable } from '../support/payrollFixtures.js';
+import { reverseBill } from '../support/saleFixtures.js';
 import { openTable } from '../support/sessionFixtures.js';
 
 const JANUARY = '2027-01';

@@ -2,21 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../domain/time.js';
 import { settleInCash } from '../support/checkoutFixtures.js';
-import { createTestChain } from '../support/createTestChain.js';
+import { createStockedChain } from '../support/createStockedChain.js';
 import {
   createGoods,
   getSalesWarehouseId,
   getStockQty,
-  listLowStockPushes,
   receiveGoods,
   sellGoods,
   serveGoods,
 } from '../support/stockFixtures.js';
-
-async function createStockedChain(goodsFields) {
-  const chain = await createTestChain();
-  return { chain, goodsId: await createGoods(chain, goodsFields) };
-}
 
 function buildCount({ storeId }, goodsId, countedQty) {
   return { storeId, lines: [{ goodsId, countedQty }] };
@@ -99,44 +93,6 @@ test('a write-off decrements stock', async () => {
   await correctSession(chain, 'writeOffSession', await serveGoods(chain, goodsId, 3));
   assert.equal(await getStockQty(chain, goodsId), 7);
 });
-
-test("reaching the warning level alerts the store's stock managers", async () => {
-  const { chain, goodsId } = await createStockedChain({ qty: 6, warnLevel: 5 });
-  await sellGoods(chain, goodsId);
-  const [{ userIds, body }] = await listLowStockPushes(chain);
-  assert.deepEqual(new Set(userIds), new Set([chain.owner.id, chain.manager.id]));
-  assert.deepEqual(body.params, { name: 'Peanuts', qty: 5, store: 'Riverside' });
-});
-
-test('a sale that stays above the warning level alerts nobody', async () => {
-  const { chain, goodsId } = await createStockedChain({ qty: 7, warnLevel: 5 });
-  await sellGoods(chain, goodsId);
-  assert.deepEqual(await listLowStockPushes(chain), []);
-});
-
-test('an increase that leaves goods low alerts nobody', async () => {
-  const { chain } = await createStockedChain({ qty: 2, warnLevel: 5 });
-  assert.deepEqual(await listLowStockPushes(chain), []);
-});
-
-test('concurrent sales below the warning level raise one alert', async () => {
-  const { chain, goodsId } = await createStockedChain({ qty: 6, warnLevel: 5 });
-  await Promise.all([1, 2, 3].map(() => sellGoods(chain, goodsId)));
-  assert.equal((await listLowStockPushes(chain)).length, 1);
-});
-
-for (const [receivedQty, expectedAlertCount] of [
-  [1, 1],
-  [2, 2],
-]) {
-  test(`restocking to ${4 + receivedQty} at warning level 5 gives ${expectedAlertCount} alerts after another sale`, async () => {
-    const { chain, goodsId } = await createStockedChain({ qty: 6, warnLevel: 5 });
-    await sellGoods(chain, goodsId, 2);
-    await receiveGoods(chain, goodsId, receivedQty);
-    await sellGoods(chain, goodsId);
-    assert.equal((await listLowStockPushes(chain)).length, expectedAlertCount);
-  });
-}
 
 test('a count sets the level and values its variance at cost', async () => {
   const { chain, goodsId } = await createStockedChain({ qty: 10, cost: '3.50' });

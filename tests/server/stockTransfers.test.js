@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withdrawRequest } from '../support/approvalFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import {
   createGoods,
@@ -108,4 +109,10 @@ test('emptying a reserve warehouse raises no alert', async () => {
   await receiveGoods(chain, goodsId, 5, { warehouseId });
   await reviewTransfer(await requestTransfer(5, { fromWarehouseId: warehouseId }));
   assert.deepEqual(await listLowStockPushes(chain), []);
+});
+
+test('a withdrawn transfer is no longer pending at its destination', async () => {
+  const { chain, requestTransfer, listStatusesAtDestination } = await createTransferScenario();
+  await withdrawRequest(chain, { requestId: await requestTransfer(4) }, chain.manager);
+  assert.deepEqual(await listStatusesAtDestination(), ['rejected']);
 });

@@ -1,13 +1,8 @@
-/** Files a day of leave as `actor` and returns the input of `reviewRequest` for it, without the decision. */
-export async function requestLeave(chain, actor = chain.coach) {
-  const { storeId } = chain;
-  await actor.execute('requestLeave', {
-    storeId,
-    startDate: '2027-01-20',
-    endDate: '2027-01-20',
-    isPaid: true,
-    reason: 'Wedding',
-  });
-  const [request] = await chain.documents.list({ path: 'requests' });
-  return { storeId, requestId: request.id };
+/** The second parameter is the result of the command that filed the request. */
+export function decideRequest(chain, { requestId }, decision = 'approved', actor = chain.manager) {
+  return actor.execute('reviewRequest', { storeId: chain.storeId, requestId, decision });
+}
+
+export function withdrawRequest(chain, { requestId }, actor = chain.coach) {
+  return actor.execute('withdrawRequest', { storeId: chain.storeId, requestId });
 }

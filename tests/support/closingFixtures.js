@@ -1,6 +1,6 @@
 import { getDailyClosePath } from '../../domain/closing/paths.js';
 import { createTestChain, TEST_DATE } from './createTestChain.js';
-import { settleSale } from './peopleFixtures.js';
+import { settleSale } from './saleFixtures.js';
 
 // Set-up that the server tests of the daily close share.
 

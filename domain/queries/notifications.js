@@ -1,0 +1,9 @@
+export function queryActiveAllStoreUsers() {
+  return {
+    path: 'users',
+    where: [
+      ['allStores', '==', true],
+      ['active', '==', true],
+    ],
+  };
+}
