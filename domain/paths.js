@@ -17,4 +17,19 @@ export function getCloseMarkerPath(storeId, date) {
   return `stores/${storeId}/closeMarkers/${date}`;
 }
 
+/** Holds `byDay`, the number of members who joined at the store on each business date of `month`. */
+export function getMemberJoinsPath(storeId, month) {
+  return `stores/${storeId}/memberJoins/${month}`;
+}
+
+export const STORE_SUBCOLLECTIONS = [
+  'balances',
+  'closedDates',
+  'closeMarkers',
+  'dailySummaries',
+  'goodsSales',
+  'memberJoins',
+  'monthlySummaries',
+  'pendingCloses',
+];
 export const SESSION_SUBCOLLECTIONS = ['orderLines', 'payments'];

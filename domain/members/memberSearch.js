@@ -5,7 +5,7 @@ export function getNationalNumber(phone) {
   return parsePhoneNumberFromString(phone).nationalNumber;
 }
 
-/** The term to look up in `searchTerms`, or undefined for blank text. A phone number may be typed in any format. */
+/** The term to look up in `searchIndex`, or undefined for blank text. A phone number may be typed in any format. */
 export function getMemberSearchTerm(searchText, country) {
   const text = searchText.normalize('NFKC').trim();
   if (text === '') return undefined;

@@ -1,13 +1,13 @@
+import { toSearchKey } from '../searchTerm.js';
+
 export function queryTiers() {
   return { path: 'tiers' };
 }
 
+/** Newest first. Sorting by a key of `searchIndex` leaves out the members that lack the key. */
 export function queryMembers({ searchTerm }) {
-  return {
-    path: 'members',
-    where: [['searchTerms', 'array-contains', searchTerm]],
-    orderBy: [['createdAt', 'desc']],
-  };
+  const sortField = searchTerm === undefined ? 'createdAt' : `searchIndex.${toSearchKey(searchTerm)}`;
+  return { path: 'members', orderBy: [[sortField, 'desc']] };
 }
 
 export function queryMembersByLastVisit() {

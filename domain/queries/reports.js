@@ -1,10 +1,13 @@
 import { REPORT_FLAGS } from '../ledger/reportFlags.js';
 
-function buildDatedSpec(path, { storeId, searchTerm, startDate, endDate }, flagFilters = []) {
+// Firestore counts each filter once per value of an `in` filter, and allows 100 filters and sort orders in all.
+export const MAX_STORES_PER_QUERY = 15;
+
+function buildDatedSpec(path, { storeIds, searchTerm, startDate, endDate }, flagFilters = []) {
   return {
     path,
     where: [
-      ['storeId', '==', storeId],
+      ['storeId', 'in', storeIds],
       ...flagFilters,
       ['searchTerms', 'array-contains', searchTerm],
       ['businessDate', '>=', startDate],
@@ -17,7 +20,7 @@ function buildDatedSpec(path, { storeId, searchTerm, startDate, endDate }, flagF
   };
 }
 
-/** `filters` holds `storeId`, `startDate`, `endDate`, an optional `searchTerm`, and one of REPORT_FLAGS as true. */
+/** `filters` holds `storeIds`, `startDate`, `endDate`, an optional `searchTerm`, and one of REPORT_FLAGS as true. */
 export function queryReportEntries(filters) {
   const flagFilters = REPORT_FLAGS.map((flag) => [flag, '==', filters[flag]]);
   return buildDatedSpec('ledgerEntries', filters, flagFilters);
@@ -25,17 +28,6 @@ export function queryReportEntries(filters) {
 
 export function queryReportCardChanges(filters) {
   return buildDatedSpec('cardChanges', filters);
-}
-
-export function queryJoinedMembers({ storeId, startDate, endDate }) {
-  return {
-    path: 'members',
-    where: [
-      ['storeId', '==', storeId],
-      ['joinDate', '>=', startDate],
-      ['joinDate', '<=', endDate],
-    ],
-  };
 }
 
 export function queryChainMembers() {

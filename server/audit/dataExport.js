@@ -1,7 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { exportPageSchema } from '../../domain/audit/schemas.js';
-import { SESSION_SUBCOLLECTIONS } from '../../domain/paths.js';
+import { SESSION_SUBCOLLECTIONS, STORE_SUBCOLLECTIONS } from '../../domain/paths.js';
 import { ACCESS } from '../../domain/permissions.js';
 import { createPermissionError } from '../core/authorize.js';
 import { getChainReference } from '../core/chainDocuments.js';
@@ -12,15 +12,13 @@ const LAST_KEY = '\uf8ff';
 // PIN hashes, and working data that holds no record of the business.
 const EXCLUDED_COLLECTIONS = ['memberPins', 'commandResults', 'inbox', 'importParts', 'importBatches'];
 
-/** Collections are discovered rather than listed, so that the export includes those of a new feature. */
+/** The chain's collections are discovered rather than listed, so that the export includes those of a new feature. */
 async function listExportContents({ services: { firestore }, chainId, documents }) {
-  const chainReference = getChainReference(firestore, chainId, '');
-  const parents = [chainReference, ...(await chainReference.collection('stores').listDocuments())];
-  const collections = (await Promise.all(parents.map((parent) => parent.listCollections()))).flat();
-  const names = new Set([...collections.map(({ id }) => id), ...SESSION_SUBCOLLECTIONS]);
+  const collections = await getChainReference(firestore, chainId, '').listCollections();
+  const names = [...collections.map(({ id }) => id), ...STORE_SUBCOLLECTIONS, ...SESSION_SUBCOLLECTIONS];
   return {
     chain: await documents.get(''),
-    collectionNames: [...names].filter((name) => !EXCLUDED_COLLECTIONS.includes(name)).sort(),
+    collectionNames: names.filter((name) => !EXCLUDED_COLLECTIONS.includes(name)).sort(),
   };
 }
 
@@ -41,7 +39,7 @@ async function handleGetExportPage({ services: { firestore }, chainId }, { colle
   const page = { jsonLines: '', recordCount: 0, nextCursor: null };
   for await (const snapshot of query.stream()) {
     const path = snapshot.ref.path.slice(chainPath.length + 1);
-    const { searchTerms, ...fields } = snapshot.data();
+    const { searchTerms, searchIndex, ...fields } = snapshot.data();
     page.jsonLines += `${JSON.stringify({ path, id: snapshot.id, fields })}\n`;
     page.recordCount += 1;
     if (page.recordCount === PAGE_SIZE || page.jsonLines.length >= MAX_PAGE_BYTES) return { ...page, nextCursor: path };

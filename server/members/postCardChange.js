@@ -2,6 +2,7 @@ import { DomainError } from '../../domain/errors.js';
 import { addToBalances, isOverdrawn } from '../../domain/members/cardBalance.js';
 import { toCents, ZERO_AMOUNT } from '../../domain/money.js';
 import { buildSearchTerms } from '../core/searchTerms.js';
+import { listIndexedTerms } from './memberSearchTerms.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 
 /**
@@ -41,7 +42,7 @@ export function postCardChange(
     reason: null,
     refundedAt: null,
     ...details,
-    searchTerms: [...new Set([...member.searchTerms, ...buildSearchTerms([user.name])])],
+    searchTerms: [...new Set([...listIndexedTerms(member), ...buildSearchTerms([user.name])])],
   };
   documents.create(`cardChanges/${id}`, cardChange);
   documents.update(`members/${member.id}`, {

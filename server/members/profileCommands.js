@@ -9,7 +9,8 @@ import { normalizePhone } from '../../domain/phone.js';
 import { assertAccess } from '../core/authorize.js';
 import { loadTiers } from './loadTiers.js';
 import { deleteMemberPin, writeMemberPin } from './memberPin.js';
-import { buildMemberSearchTerms, getMemberPhonePath, writeNewMember } from './writeNewMember.js';
+import { buildMemberSearchIndex } from './memberSearchTerms.js';
+import { getMemberPhonePath, writeNewMember } from './writeNewMember.js';
 
 async function assertPhoneUnused({ documents }, phone) {
   const phoneEntry = await documents.get(getMemberPhonePath(phone));
@@ -42,7 +43,10 @@ async function handleUpdateMember(context, { memberId, name, ...input }) {
   const phone = normalizePhone(input.phone, context.chain.country);
   const member = await context.documents.getRequired(`members/${memberId}`);
   if (phone !== member.phone) await changePhone(context, member, phone);
-  context.documents.update(`members/${memberId}`, { name, searchTerms: buildMemberSearchTerms({ name, phone }) });
+  context.documents.update(`members/${memberId}`, {
+    name,
+    searchIndex: buildMemberSearchIndex({ ...member, name, phone }),
+  });
 }
 
 async function handleSetMemberPin(context, { memberId, pin }) {

@@ -1,16 +1,12 @@
 import { findTier } from '../../domain/members/loyalty.js';
-import { getNationalNumber } from '../../domain/members/memberSearch.js';
 import { ZERO_AMOUNT } from '../../domain/money.js';
-import { getStoreDate } from '../../domain/time.js';
-import { buildSearchTerms } from '../core/searchTerms.js';
+import { getMemberJoinsPath } from '../../domain/paths.js';
+import { getMonth, getStoreDate } from '../../domain/time.js';
+import { buildMemberSearchIndex } from './memberSearchTerms.js';
 
 /** Holds `{ memberId }`, and makes an E.164 `phone` unique in the chain. */
 export function getMemberPhonePath(phone) {
   return `memberPhones/${phone}`;
-}
-
-export function buildMemberSearchTerms({ name, phone }) {
-  return [...new Set([...buildSearchTerms([name, getNationalNumber(phone)]), phone.slice(-4)])];
 }
 
 /**
@@ -22,6 +18,7 @@ export function writeNewMember(
   { name, phone, tiers = [], points = 0, lifetimeSpend = ZERO_AMOUNT },
 ) {
   const id = services.generateId();
+  const joinDate = getStoreDate(store, now);
   const fields = {
     name,
     phone,
@@ -37,11 +34,12 @@ export function writeNewMember(
     hasPin: false,
     accountId: null,
     storeId: store.id,
-    joinDate: getStoreDate(store, now),
+    joinDate,
     createdAt: now,
-    searchTerms: buildMemberSearchTerms({ name, phone }),
+    searchIndex: buildMemberSearchIndex({ name, phone, createdAt: now }),
   };
   documents.create(`members/${id}`, fields);
   documents.create(getMemberPhonePath(phone), { memberId: id });
+  documents.increment(getMemberJoinsPath(store.id, getMonth(joinDate)), { byDay: { [joinDate]: 1 } });
   return { ...fields, id };
 }

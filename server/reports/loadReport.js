@@ -1,12 +1,13 @@
-import { queryJoinedMembers } from '../../domain/queries/reports.js';
+import { sumSimple } from 'simple-statistics';
+import { getMemberJoinsPath } from '../../domain/paths.js';
 import { getDayProgress } from '../../domain/reports/dashboardPlan.js';
 import { getFigures } from '../../domain/reports/figures.js';
 import { isSingleDate, mergeRanges } from '../../domain/reports/periods.js';
+import { listMonths } from '../../domain/reports/rangeSummary.js';
 import { listGroups, sumStoreSummaries } from '../../domain/reports/reportGroups.js';
 import { getGroupLabelKey } from '../../domain/reports/reportLabels.js';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
 import { buildDayTrend, buildHourTrend, mapCents } from '../../domain/reports/trend.js';
-import { buildQuery } from '../core/chainDocuments.js';
 import { loadRangeSummary } from './loadRangeSummary.js';
 import { loadReconciliation } from './loadReconciliation.js';
 
@@ -45,19 +46,21 @@ function buildMetricTrend({ now }, summary, { metric, storeRanges, range }) {
   });
 }
 
-async function countNewMembers({ services, chainId }, storeRanges) {
-  const snapshots = await Promise.all(
-    storeRanges.map(({ store, range }) =>
-      buildQuery(services.firestore, chainId, queryJoinedMembers({ storeId: store.id, ...range }))
-        .count()
-        .get(),
-    ),
+async function countNewMembers(documents, storeRanges) {
+  const storeCounts = await Promise.all(
+    storeRanges.map(async ({ store, range }) => {
+      const months = await documents.getAll(listMonths(range).map((month) => getMemberJoinsPath(store.id, month)));
+      return months
+        .flatMap((month) => Object.entries(month?.byDay ?? {}))
+        .filter(([date]) => date >= range.startDate && date <= range.endDate)
+        .map(([, joinCount]) => joinCount);
+    }),
   );
-  return snapshots.reduce((total, snapshot) => total + snapshot.data().count, 0);
+  return sumSimple(storeCounts.flat());
 }
 
 async function loadExtraFigures(context, { type, storeRanges, figures }) {
-  if (type === 'members') return { newMemberCount: await countNewMembers(context, storeRanges) };
+  if (type === 'members') return { newMemberCount: await countNewMembers(context.documents, storeRanges) };
   if (type !== 'balances') return {};
   const reconciliation = await loadReconciliation(context, storeRanges);
   return { ...reconciliation, closingCents: reconciliation.openingCents + figures.balanceChangeCents };

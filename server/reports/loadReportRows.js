@@ -1,39 +1,52 @@
 import { getArchiveCutoffDate } from '../../domain/archive/archiveCutoff.js';
 import { DomainError } from '../../domain/errors.js';
-import { queryReportCardChanges, queryReportEntries } from '../../domain/queries/reports.js';
+import { groupBy } from '../../domain/groupBy.js';
+import { MAX_STORES_PER_QUERY, queryReportCardChanges, queryReportEntries } from '../../domain/queries/reports.js';
 import { mergeEntryPage } from '../../domain/reports/entryOrder.js';
 import { toReportRow } from '../../domain/reports/reportRows.js';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
 import { normalizeSearchTerm } from '../../domain/searchTerm.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { listArchivedEntries } from '../archive/listArchivedEntries.js';
 
 const PAGE_SIZE = 30;
 const EXPORT_PAGE_SIZE = 1000;
 
-async function listStoreRecords(documents, { store, today, range }, { ledgerFlag, searchTerm }, paging) {
-  const filters = { storeId: store.id, ...range, searchTerm };
-  if (!ledgerFlag) return (await documents.listPage(queryReportCardChanges(filters), paging)).items;
+/** `[{ storeIds, today, range }]`. Stores on the same business date have the same range, so one query serves them. */
+function groupStores(storeRanges) {
+  return [...groupBy(storeRanges, 'today').values()]
+    .flatMap((sameDateRanges) => splitIntoChunks(sameDateRanges, MAX_STORES_PER_QUERY))
+    .map((chunk) => ({ storeIds: chunk.map(({ store }) => store.id), today: chunk[0].today, range: chunk[0].range }));
+}
+
+async function listGroupRecords(documents, { storeIds, today, range }, { ledgerFlag, searchTerm }, paging) {
+  const filters = { ...range, searchTerm };
+  if (!ledgerFlag) return (await documents.listPage(queryReportCardChanges({ ...filters, storeIds }), paging)).items;
 
   const entryFilters = { ...filters, [ledgerFlag]: true };
-  const livePage = await documents.listPage(queryReportEntries(entryFilters), paging);
+  const livePage = await documents.listPage(queryReportEntries({ ...entryFilters, storeIds }), paging);
   const cutoffDate = getArchiveCutoffDate(today);
   const isPageNewerThanArchive = livePage.nextCursor && livePage.items.at(-1).businessDate >= cutoffDate;
   if (range.startDate >= cutoffDate || isPageNewerThanArchive) return livePage.items;
   // The archive is read second, so an entry that moves between the two reads is found twice rather than never.
-  const archivedPage = await listArchivedEntries(documents, entryFilters, paging);
-  return [...livePage.items, ...archivedPage.items];
+  const archivedPages = await Promise.all(
+    storeIds.map((storeId) => listArchivedEntries(documents, { ...entryFilters, storeId }, paging)),
+  );
+  return [livePage, ...archivedPages].flatMap(({ items }) => items);
 }
 
 /** One page of a report's rows, `{ items, nextCursor }`, newest first across its stores and the archive. */
 export async function loadReportRows({ documents }, { type, storeRanges, searchText, cursor, pageSize = PAGE_SIZE }) {
   const search = { ledgerFlag: REPORTS[type].ledgerFlag, searchTerm: normalizeSearchTerm(searchText) || undefined };
-  const rowLists = await Promise.all(
-    storeRanges.map(async (storeRange) => {
-      const records = await listStoreRecords(documents, storeRange, search, { cursor, pageSize });
-      return records.map((record) => toReportRow(record, { type, store: storeRange.store }));
-    }),
+  const storesById = new Map(storeRanges.map(({ store }) => [store.id, store]));
+  const recordLists = await Promise.all(
+    groupStores(storeRanges).map((group) => listGroupRecords(documents, group, search, { cursor, pageSize })),
   );
-  return mergeEntryPage(rowLists, pageSize);
+  const { items, nextCursor } = mergeEntryPage(recordLists, pageSize);
+  return {
+    items: items.map((record) => toReportRow(record, { type, store: storesById.get(record.storeId) })),
+    nextCursor,
+  };
 }
 
 /** Every row of a report, or REPORT_TOO_LARGE once there are more than `maxRowCount`. */

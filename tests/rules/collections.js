@@ -89,6 +89,7 @@ export const DOCUMENTS = [
       'imports/i/importParts/d',
       'imports/i/importBatches/d',
       `stores/${STORE}/closedDates/m`,
+      `stores/${STORE}/memberJoins/m`,
       `stores/${STORE}/pendingCloses/d`,
     ],
     { readers: [] },

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { HOUR_MS } from '../../domain/time.js';
 import { buildExportArchive } from '../../lib/audit/buildExportArchive.js';
+import { DOCUMENTS } from '../rules/collections.js';
 import { settleInCash } from '../support/checkoutFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import { openTable } from '../support/sessionFixtures.js';
@@ -85,6 +86,15 @@ test('the export holds a settled bill with its lines, payments, ledger entry and
     assert.equal(parseRecords(files[`${name}.jsonl`]).length, 1, name);
   }
   assert.equal(parseRecords(files['payments.jsonl'])[0].fields.amount, '60.00');
+});
+
+test('the export names every collection under a store', async () => {
+  const { collectionNames } = await (await createTestChain()).owner.execute('startDataExport', {});
+  const storeCollectionNames = DOCUMENTS.flatMap(({ path }) => /^stores\/\w+\/(\w+)/.exec(path)?.[1] ?? []);
+  assert.deepEqual(
+    storeCollectionNames.filter((name) => !collectionNames.includes(name)),
+    [],
+  );
 });
 
 test("the export holds nothing of a chain whose id starts with this chain's", async () => {

@@ -53,6 +53,11 @@ test('a member is found by name, pinyin initials, phone number and last four dig
   for (const text of ['chen y', 'Yu', '8000']) assert.deepEqual(await searchNames(chain, text), ['Chen Yu'], text);
 });
 
+test('a search for punctuation or a property name finds nobody', async () => {
+  const { chain } = await createMemberChain();
+  for (const text of ['?', 'constructor', '__proto__']) assert.deepEqual(await searchNames(chain, text), [], text);
+});
+
 test('a renamed member is found by the new name only', async () => {
   const { chain, target } = await createMemberChain();
   await chain.cashier.execute('updateMember', { ...target, name: 'Zhao Min', phone: MEMBER_PHONE });

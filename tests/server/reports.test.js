@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import readExcelFile from 'read-excel-file/node';
+import { MAX_STORES_PER_QUERY } from '../../domain/queries/reports.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { getChainReference } from '../../server/core/chainDocuments.js';
 import { loadAllReportRows, loadReportRows } from '../../server/reports/loadReportRows.js';
@@ -95,6 +96,24 @@ test('a range with no sales has zero figures and no groups', async () => {
   const { figures, groups } = await queryReport(await createTestChain(), 'getReport');
   assert.equal(figures.revenueCents, 0);
   assert.deepEqual(Object.values(groups).flat(), []);
+});
+
+test('the rows of more stores than one query serves are merged newest first', async () => {
+  const chain = await createTestChain();
+  const storeIds = [];
+  for (let index = 0; index <= MAX_STORES_PER_QUERY; index += 1) {
+    const store = { name: `Store ${index}`, openHour: 10, timezone: 'Asia/Shanghai' };
+    storeIds.push((await chain.owner.execute('createStore', store)).storeId);
+  }
+  for (const storeId of [storeIds.at(0), storeIds.at(-1), storeIds.at(1)]) {
+    await sellGoods(chain, '10', { actor: chain.owner, storeId });
+    chain.clock.advance(MINUTE_MS);
+  }
+  const { items } = await queryReport(chain, 'listReportRows', { storeIds });
+  assert.deepEqual(
+    items.map(({ storeName }) => storeName),
+    ['Store 1', 'Store 15', 'Store 0'],
+  );
 });
 
 test('the member report counts the members who joined in the range', async () => {

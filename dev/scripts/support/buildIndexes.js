@@ -13,6 +13,7 @@ const UNINDEXED_FIELDS = {
   monthlySummaries: ['*'],
   balances: ['*'],
   goodsSales: ['*'],
+  memberJoins: ['*'],
   payrollBalances: ['*'],
   closedDates: ['*'],
   archivedSessions: ['recordsJson'],

@@ -1,0 +1,6 @@
+/** Consecutive slices of an array or buffer, each with at most `chunkSize` elements. */
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
