@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dateSchema } from '../../domain/schemas.js';
 import { useToday } from '../../hooks/useNow';
 import { sizes } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
@@ -13,11 +14,12 @@ import { ReservationList } from './ReservationList';
 
 const SECTION_NAMES = ['tables', 'matches'];
 
-export function BookingsScreen() {
+/** The day on show is the route's `date`, so that a new reservation can lead back to its own day. */
+export function BookingsScreen({ linkedDate }) {
   const { t } = useTranslation();
   const { store, can } = useStaff();
   const today = useToday();
-  const [date, setDate] = useState(today);
+  const date = dateSchema.safeParse(linkedDate).data ?? today;
   const [sectionName, setSectionName] = useState(can('booking.manage') ? 'tables' : 'matches');
   const isTableSection = sectionName === 'tables';
 
@@ -38,7 +40,11 @@ export function BookingsScreen() {
           onChange={setSectionName}
         />
       )}
-      {isTableSection ? <ReservationList date={date} onDateChange={setDate} /> : <MatchList />}
+      {isTableSection ? (
+        <ReservationList date={date} onDateChange={(nextDate) => router.setParams({ date: nextDate })} />
+      ) : (
+        <MatchList />
+      )}
     </Screen>
   );
 }

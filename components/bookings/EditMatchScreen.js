@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumPlaces } from '../../domain/bookings/match.js';
+import { sumSlotCounts } from '../../domain/bookings/match.js';
 import { saveMatchSchema } from '../../domain/bookings/schemas.js';
 import { getWallClock } from '../../domain/time.js';
 import { useCommand } from '../../hooks/useCommand';
@@ -39,7 +39,7 @@ function CancelMatchButton({ match }) {
       {isConfirming && (
         <ConfirmSheet
           title={t('bookings.cancelMatchTitle', { name: match.name })}
-          message={t('bookings.cancelMatchHint', { count: sumPlaces(match.slots).bookedCount })}
+          message={t('bookings.cancelMatchHint', { count: sumSlotCounts(match.slots).bookedCount })}
           confirmLabel={t('bookings.cancelMatch')}
           cancelLabel={t('bookings.keep')}
           isDestructive

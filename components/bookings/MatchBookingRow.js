@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
@@ -11,6 +12,13 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
 
+const ACTIONS = [
+  { value: 'markArrived', icon: 'check', status: 'booked', access: 'booking.manage' },
+  { value: 'undoArrived', icon: 'rotate-ccw', tone: 'neutral', status: 'attended', access: 'booking.manage' },
+  { value: 'viewMember', icon: 'user', tone: 'info', access: 'member.view' },
+  { value: 'cancelBooking', icon: 'x', tone: 'danger', status: 'booked', access: 'booking.manage' },
+];
+
 export function MatchBookingRow({ booking }) {
   const { t, formatMessage } = useFormat();
   const { can } = useStaff();
@@ -22,10 +30,12 @@ export function MatchBookingRow({ booking }) {
   const { memberName: name, status } = booking;
   const bookingKey = { storeId: booking.storeId, bookingId: booking.id };
 
-  const [handleSelect] = useAction(async (nextStatus) => {
-    if (nextStatus === 'cancelled') return setSheetName('cancel');
-    await setBookingAttendance({ ...bookingKey, hasAttended: nextStatus === 'attended' });
-    return showSuccess(nextStatus === 'attended' ? t('bookings.arrived', { name }) : t('common.saved'));
+  const [handleSelect] = useAction(async (actionName) => {
+    if (actionName === 'viewMember') return router.push(`/member/${booking.memberId}`);
+    if (actionName === 'cancelBooking') return setSheetName('cancel');
+    const hasAttended = actionName === 'markArrived';
+    await setBookingAttendance({ ...bookingKey, hasAttended });
+    return showSuccess(hasAttended ? t('bookings.arrived', { name }) : t('common.saved'));
   });
 
   async function handleCancel() {
@@ -33,13 +43,10 @@ export function MatchBookingRow({ booking }) {
     showSuccess(t('bookings.cancelled'));
   }
 
-  const options =
-    status === 'attended'
-      ? [{ value: 'booked', icon: 'rotate-ccw', tone: 'neutral', label: t('bookings.undoArrived') }]
-      : [
-          { value: 'attended', icon: 'check', label: t('bookings.markArrived') },
-          { value: 'cancelled', icon: 'x', tone: 'danger', label: t('bookings.cancelBooking') },
-        ];
+  const options = ACTIONS.filter((action) => can(action.access) && (!action.status || action.status === status)).map(
+    (action) => ({ ...action, label: t(`bookings.${action.value}`) }),
+  );
+
   return (
     <>
       <ListRow
@@ -48,7 +55,7 @@ export function MatchBookingRow({ booking }) {
         subtitle={formatMessage('bookings.bookedOn', { createdAt: booking.createdAt })}
         trailing={<Badge label={t(`bookings.statuses.${status}`)} tone={STATUS_TONES[status]} />}
         hasChevron={false}
-        onPress={status !== 'cancelled' && can('booking.manage') ? () => setSheetName('menu') : undefined}
+        onPress={options.length > 0 ? () => setSheetName('menu') : undefined}
       />
       {sheetName === 'menu' && (
         <OptionSheet title={name} options={options} onSelect={handleSelect} onClose={closeSheet} />

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { sumPlaces } from '../../domain/bookings/match.js';
+import { findNextSlot, sumSlotCounts } from '../../domain/bookings/match.js';
 import { queryPastMatches, queryUpcomingMatches } from '../../domain/queries/bookings.js';
 import { getStoreDateStart } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { usePagedCollection } from '../../hooks/useSubscription';
-import { formatSlotTime } from '../../lib/bookings/bookingDisplay';
+import { formatBookingPeriod } from '../../lib/bookings/bookingDisplay';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -20,14 +21,15 @@ import { Text } from '../ui/Text';
 
 const PERIODS = ['upcoming', 'past'];
 
-function MatchCard({ match }) {
+function MatchCard({ match, todayStartAt }) {
   const format = useFormat();
   const { t } = format;
-  const places = sumPlaces(match.slots);
-  const placesText = t('bookings.placesTaken', places);
+  const { bookedCount, capacity } = sumSlotCounts(match.slots);
+  const bookedText = t('bookings.placesTaken', { bookedCount, capacity });
+  const nextSlotText = formatBookingPeriod(format, findNextSlot(match.slots, todayStartAt));
   const isCancelled = match.status === 'cancelled';
   return (
-    <Card gap="sm" label={`${match.name}, ${placesText}`} onPress={() => router.push(`/bookings/${match.id}`)}>
+    <Card gap="sm" label={`${match.name}, ${bookedText}`} onPress={() => router.push(`/bookings/${match.id}`)}>
       <Row gap="sm">
         <IconTile icon="award" tone={isCancelled ? 'neutral' : 'accent'} />
         <Column gap="none" fill>
@@ -35,17 +37,17 @@ function MatchCard({ match }) {
             {match.name}
           </Text>
           <Text variant="meta" color="muted">
-            {formatSlotTime(format, match.slots[0].startAt)} · {t('bookings.slotCount', { count: match.slots.length })}
+            {joinDetails([nextSlotText, t('bookings.slotCount', { count: match.slots.length })])}
           </Text>
         </Column>
         {isCancelled && <Badge label={t('bookings.statuses.cancelled')} />}
-        {!isCancelled && places.bookedCount === places.capacity && <Badge label={t('bookings.full')} tone="warning" />}
+        {!isCancelled && bookedCount === capacity && <Badge label={t('bookings.full')} tone="warning" />}
       </Row>
       {!isCancelled && (
         <Column gap="xxs">
-          <ProgressBar fraction={places.bookedCount / places.capacity} label={placesText} />
+          <ProgressBar fraction={bookedCount / capacity} label={bookedText} />
           <Text variant="meta" color="muted">
-            {placesText}
+            {bookedText}
           </Text>
         </Column>
       )}
@@ -74,7 +76,7 @@ export function MatchList() {
         resource={matches}
         hasCardItems
         empty={{ icon: 'award', title: t(`bookings.noMatches.${period}`), message: t('bookings.noMatchesHint') }}
-        renderItem={(match) => <MatchCard match={match} />}
+        renderItem={(match) => <MatchCard match={match} todayStartAt={todayStartAt} />}
       />
     </>
   );

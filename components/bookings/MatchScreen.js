@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { countFreePlaces } from '../../domain/bookings/match.js';
+import { findNextSlot, getRemainingCapacity } from '../../domain/bookings/match.js';
 import { queryMatchBookings } from '../../domain/queries/bookings.js';
+import { getStoreDateStart } from '../../domain/time.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
 import { useDocument, usePagedCollection } from '../../hooks/useSubscription';
-import { formatSlotTime } from '../../lib/bookings/bookingDisplay';
+import { formatBookingPeriod } from '../../lib/bookings/bookingDisplay';
 import { sizes } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
@@ -25,16 +27,16 @@ import { MatchBookingRow } from './MatchBookingRow';
 
 function SlotSummary({ slot, note }) {
   const { t } = useFormat();
-  const freeCount = countFreePlaces(slot);
-  const placesText = t('bookings.placesTaken', { bookedCount: slot.bookedCount, capacity: slot.capacity });
+  const freeCount = getRemainingCapacity(slot);
+  const bookedText = t('bookings.placesTaken', { bookedCount: slot.bookedCount, capacity: slot.capacity });
   return (
     <Card isSubtle>
       <Text variant="amount">
         {freeCount > 0 ? t('bookings.placesLeft', { count: freeCount }) : t('bookings.full')}
       </Text>
-      <ProgressBar fraction={slot.bookedCount / slot.capacity} label={placesText} />
+      <ProgressBar fraction={slot.bookedCount / slot.capacity} label={bookedText} />
       <Text variant="meta" color="muted">
-        {placesText}
+        {bookedText}
       </Text>
       {note ? <Text>{note}</Text> : null}
     </Card>
@@ -44,12 +46,13 @@ function SlotSummary({ slot, note }) {
 function MatchBookings({ match }) {
   const format = useFormat();
   const { t } = format;
-  const { can } = useStaff();
+  const { can, store } = useStaff();
+  const todayStartAt = getStoreDateStart(store, useToday());
   const { showSuccess } = useFeedback();
   const bookMatch = useCommand('bookMatch');
   const [slotId, setSlotId] = useState(null);
   const [isPicking, setIsPicking] = useState(false);
-  const slot = match.slots.find(({ id }) => id === slotId) ?? match.slots[0];
+  const slot = match.slots.find(({ id }) => id === slotId) ?? findNextSlot(match.slots, todayStartAt);
   const slotKey = { storeId: match.storeId, matchId: match.id, slotId: slot.id };
   const bookings = usePagedCollection(queryMatchBookings(slotKey));
   const isOpen = match.status === 'open';
@@ -75,14 +78,14 @@ function MatchBookings({ match }) {
       flex={1}
       icon="user-plus"
       label={t('bookings.bookMember')}
-      disabled={countFreePlaces(slot) === 0}
+      disabled={getRemainingCapacity(slot) === 0}
       onPress={() => setIsPicking(true)}
     />
   );
   return (
     <Screen scroll={false} maxWidth={sizes.formWidth} header={header} footer={footer}>
       <ChipRow
-        options={match.slots.map(({ id, startAt }) => ({ value: id, label: formatSlotTime(format, startAt) }))}
+        options={match.slots.map(({ id, startAt }) => ({ value: id, label: formatBookingPeriod(format, { startAt }) }))}
         value={slot.id}
         onChange={setSlotId}
       />

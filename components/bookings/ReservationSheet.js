@@ -4,7 +4,7 @@ import { formatPhone } from '../../domain/phone.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
-import { formatSlotTime } from '../../lib/bookings/bookingDisplay';
+import { formatBookingPeriod } from '../../lib/bookings/bookingDisplay';
 import { useStaff } from '../../providers/StaffContext';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -14,15 +14,15 @@ import { Sheet } from '../ui/Sheet';
 
 export function ReservationSheet({ reservation, onClose }) {
   const format = useFormat();
-  const { t, formatTime } = format;
+  const { t } = format;
   const { chain } = useStaff();
   const { showSuccess } = useFeedback();
   const markAttended = useCommand('markReservationAttended');
   const cancelReservation = useCommand('cancelReservation');
   const [isCancelling, setIsCancelling] = useState(false);
-  const { id: reservationId, storeId, guestName, tableLabel, phone, note, startAt, endAt, status } = reservation;
+  const { id: reservationId, storeId, guestName, tableLabel, phone, note, status } = reservation;
 
-  async function closeWith(runCommand, successMessage) {
+  async function closeReservation(runCommand, successMessage) {
     await runCommand({ storeId, reservationId });
     showSuccess(successMessage);
     onClose();
@@ -34,14 +34,14 @@ export function ReservationSheet({ reservation, onClose }) {
       <Button
         flex={1}
         label={t('bookings.markArrived')}
-        onPress={() => closeWith(markAttended, t('bookings.arrived', { name: guestName }))}
+        onPress={() => closeReservation(markAttended, t('bookings.arrived', { name: guestName }))}
       />
     </>
   );
   return (
     <Sheet title={guestName} subtitle={t(`bookings.statuses.${status}`)} footer={footer} onClose={onClose}>
       <RowGroup>
-        <ListRow icon="clock" title={`${formatSlotTime(format, startAt)}–${formatTime(endAt)}`} subtitle={tableLabel} />
+        <ListRow icon="clock" title={formatBookingPeriod(format, reservation)} subtitle={tableLabel} />
         {phone && (
           <ListRow
             icon="phone"
@@ -59,7 +59,7 @@ export function ReservationSheet({ reservation, onClose }) {
           confirmLabel={t('bookings.cancelBooking')}
           cancelLabel={t('bookings.keep')}
           isDestructive
-          onConfirm={() => closeWith(cancelReservation, t('bookings.cancelled'))}
+          onConfirm={() => closeReservation(cancelReservation, t('bookings.cancelled'))}
           onClose={() => setIsCancelling(false)}
         />
       )}

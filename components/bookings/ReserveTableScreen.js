@@ -1,22 +1,20 @@
-import { getSuggestedStart, MAX_ADVANCE_DAY_COUNT, RESERVATION_DURATIONS } from '../../domain/bookings/reservation.js';
+import { router } from 'expo-router';
+import { DEFAULT_RESERVATION_MINUTES, getSuggestedStart } from '../../domain/bookings/reservation.js';
 import { createReservationSchema } from '../../domain/bookings/schemas.js';
 import { queryStoreTables } from '../../domain/queries/core.js';
-import { addDays, MINUTE_MS } from '../../domain/time.js';
+import { getStoreDate, MINUTE_MS } from '../../domain/time.js';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCommandForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useCollection } from '../../hooks/useSubscription';
-import { goBack } from '../../lib/navigation';
 import { useStaff } from '../../providers/StaffContext';
-import { ChoiceField } from '../form/ChoiceField';
-import { DateField } from '../form/DateField';
 import { FormScreen } from '../form/FormScreen';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
-import { TimeField } from '../form/TimeField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { GuestFields } from './GuestFields';
+import { ReservationPeriodFields } from './ReservationPeriodFields';
 
 export function ReserveTableScreen({ initialDate }) {
   const { t, formatMessage } = useFormat();
@@ -30,7 +28,7 @@ export function ReserveTableScreen({ initialDate }) {
     schema: createReservationSchema,
     initialValues: {
       ...getSuggestedStart({ store, now, businessDate: initialDate }),
-      minutes: 120,
+      minutes: DEFAULT_RESERVATION_MINUTES,
       tableId: null,
       member: null,
       guestName: '',
@@ -40,7 +38,7 @@ export function ReserveTableScreen({ initialDate }) {
     toInput: ({ member, ...values }) => ({ ...values, storeId: store.id, memberId: member?.id }),
     onSuccess({ tableLabel, startAt }) {
       showSuccess(formatMessage('bookings.reserved', { label: tableLabel, startAt }));
-      goBack();
+      router.dismissTo({ pathname: '/bookings', params: { date: getStoreDate(store, startAt) } });
     },
   });
   const tableOptions = tables
@@ -54,18 +52,7 @@ export function ReserveTableScreen({ initialDate }) {
       subtitle={store.name}
       submitLabel={t('bookings.confirmReserve')}
     >
-      <DateField
-        name="date"
-        label={t('common.date')}
-        minDate={today}
-        maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT - 1)}
-      />
-      <TimeField name="time" label={t('bookings.time')} />
-      <ChoiceField
-        name="minutes"
-        label={t('bookings.duration')}
-        options={RESERVATION_DURATIONS.map((value) => ({ value, label: t('bookings.hours', { hours: value / 60 }) }))}
-      />
+      <ReservationPeriodFields today={today} />
       <SelectField
         name="tableId"
         label={t('bookings.table')}

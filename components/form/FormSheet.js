@@ -5,7 +5,10 @@ import { Sheet } from '../ui/Sheet';
 import { DiscardSheet } from './DiscardSheet';
 import { FormBody } from './FormBody';
 
-/** A short form in a sheet. Closing it with unsaved changes asks first; the form's `onSuccess` closes it after a save. */
+/**
+ * A short form in a sheet. Closing it with unsaved changes asks first; the form's `onSuccess` closes it after a save.
+ * A `footer` replaces the default buttons.
+ */
 export function FormSheet({
   form,
   title,
@@ -13,12 +16,13 @@ export function FormSheet({
   submitLabel,
   isDestructive = false,
   secondaryAction,
+  footer,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const footer = (
+  const defaultFooter = (
     <>
       {secondaryAction && <Button flex={1} variant="secondary" {...secondaryAction} />}
       <Button
@@ -34,7 +38,7 @@ export function FormSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
-      footer={footer}
+      footer={footer ?? defaultFooter}
       onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <FormBody form={form}>{children}</FormBody>

@@ -1,9 +1,7 @@
 import { adjustBalanceSchema, BALANCE_PARTS } from '../../domain/members/schemas.js';
-import { ZERO_AMOUNT } from '../../domain/money.js';
-import { amountSchema } from '../../domain/schemas.js';
-import { usePostingFeedback } from '../../hooks/members/usePostingFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useCardChangeForm } from '../../hooks/members/useCardChangeForm';
 import { useFormat } from '../../hooks/useFormat';
+import { getTypedAmount } from '../../lib/members/getTypedAmount';
 import { useStaff } from '../../providers/StaffContext';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField } from '../form/ChoiceField';
@@ -14,19 +12,16 @@ import { DirectionField } from './DirectionField';
 export function AdjustBalanceSheet({ member, onClose }) {
   const { t, formatMessage } = useFormat();
   const { store } = useStaff();
-  const showPosted = usePostingFeedback();
-  const form = useCommandForm({
+
+  const form = useCardChangeForm({
     commandName: 'adjustBalance',
-    movesMoney: true,
     schema: adjustBalanceSchema,
     input: { storeId: store.id, memberId: member.id },
     initialValues: { direction: 'add', part: 'bonus', amount: '', reason: '' },
-    onSuccess({ balanceAfter, businessDate }) {
-      showPosted(formatMessage('members.adjust.balanceSuccess', { balance: balanceAfter }), businessDate);
-      onClose();
-    },
+    successKey: 'members.adjust.balanceSuccess',
+    onClose,
   });
-  const amount = amountSchema.safeParse(form.values.amount).data ?? ZERO_AMOUNT;
+  const amount = getTypedAmount(form.values.amount);
   return (
     <FormSheet
       form={form}

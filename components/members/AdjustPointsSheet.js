@@ -1,6 +1,7 @@
 import { adjustPointsSchema } from '../../domain/members/schemas.js';
-import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
+import { useSaveForm } from '../../hooks/useSaveForm';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatPoints } from '../../lib/members/formatPoints';
 import { useStaff } from '../../providers/StaffContext';
 import { FormSheet } from '../form/FormSheet';
@@ -23,7 +24,7 @@ export function AdjustPointsSheet({ member, onClose }) {
     <FormSheet
       form={form}
       title={t('members.adjust.pointsTitle')}
-      subtitle={`${member.name} · ${formatPoints(format, member.points)}`}
+      subtitle={joinDetails([member.name, formatPoints(format, member.points)])}
       onClose={onClose}
     >
       <DirectionField />

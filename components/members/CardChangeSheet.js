@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isTopupSpent } from '../../domain/members/cardBalance.js';
 import { ZERO_AMOUNT } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
 import { formatCardChangeTitle } from '../../lib/members/history';
@@ -10,7 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { ValueRow } from '../ui/ValueRow';
 import { RefundTopupSheet } from './RefundTopupSheet';
 
-export function CardChangeSheet({ cardChange, onOpenBill, onClose }) {
+export function CardChangeSheet({ member, cardChange, onOpenBill, onClose }) {
   const format = useFormat();
   const { t, formatMessage, formatMoney, formatSignedMoney, formatInstantDate, formatTime } = format;
   const { can, store, chainStores } = useStaff();
@@ -19,7 +20,13 @@ export function CardChangeSheet({ cardChange, onOpenBill, onClose }) {
 
   const { type, amount, bonusAmount, balanceAfter, method, reason, byUserName, at, refundedAt } = cardChange;
   const { id: storeId, name: storeName, timezone } = chainStores.find(({ id }) => id === cardChange.storeId);
-  const isRefundable = type === 'topup' && !refundedAt && can('member.adjust');
+  const isOpenTopup = type === 'topup' && !refundedAt && can('member.adjust');
+  const refundBlocker = isOpenTopup && getRefundBlocker();
+
+  function getRefundBlocker() {
+    if (isTopupSpent(member, cardChange)) return t('errors.TOPUP_SPENT');
+    return storeId === store.id ? null : t('members.refund.otherStore', { name: storeName });
+  }
 
   function handleOpenBill() {
     onClose();
@@ -29,8 +36,8 @@ export function CardChangeSheet({ cardChange, onOpenBill, onClose }) {
   const footer = onOpenBill ? (
     <Button flex={1} variant="secondary" icon="file-text" label={t('members.viewBill')} onPress={handleOpenBill} />
   ) : (
-    isRefundable &&
-    storeId === store.id && (
+    isOpenTopup &&
+    !refundBlocker && (
       <Button flex={1} variant="danger" label={t('members.refund.title')} onPress={() => setIsRefunding(true)} />
     )
   );
@@ -53,7 +60,7 @@ export function CardChangeSheet({ cardChange, onOpenBill, onClose }) {
         {reason && <ValueRow label={t('common.reason')} value={reason} />}
       </Card>
       {refundedAt && <Banner tone="warning" message={formatMessage('members.refund.done', { refundedAt })} />}
-      {isRefundable && storeId !== store.id && <Banner message={t('members.refund.otherStore', { name: storeName })} />}
+      {refundBlocker && <Banner message={refundBlocker} />}
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function EditMemberSheet({ member, onClose }) {
   });
   return (
     <FormSheet form={form} title={t('members.editProfile')} onClose={onClose}>
-      <TextField name="name" label={t('common.name')} autoCapitalize="words" autoComplete="off" />
+      <TextField name="name" label={t('members.name')} autoCapitalize="words" autoComplete="off" />
       <TextField
         name="phone"
         label={t('members.phone')}

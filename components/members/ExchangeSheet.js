@@ -1,10 +1,9 @@
 import { calculateForfeitedBonus, getPaidInBalance } from '../../domain/members/cardBalance.js';
 import { exchangeBalanceSchema } from '../../domain/members/schemas.js';
-import { getMinAmount, isPositiveAmount, subtractAmount, sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
-import { amountSchema } from '../../domain/schemas.js';
-import { usePostingFeedback } from '../../hooks/members/usePostingFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { getMinAmount, isPositiveAmount, subtractAmount, sumAmounts } from '../../domain/money.js';
+import { useCardChangeForm } from '../../hooks/members/useCardChangeForm';
 import { useFormat } from '../../hooks/useFormat';
+import { getTypedAmount } from '../../lib/members/getTypedAmount';
 import { useStaff } from '../../providers/StaffContext';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
@@ -16,20 +15,17 @@ import { PinField } from './PinField';
 export function ExchangeSheet({ member, onClose }) {
   const { t, formatMessage, formatMoney } = useFormat();
   const { store } = useStaff();
-  const showPosted = usePostingFeedback();
-  const form = useCommandForm({
+
+  const form = useCardChangeForm({
     commandName: 'exchangeBalance',
-    movesMoney: true,
     schema: exchangeBalanceSchema,
     input: { storeId: store.id, memberId: member.id },
     initialValues: { amount: '', pin: '' },
-    onSuccess({ businessDate }, { amount }) {
-      showPosted(formatMessage('members.exchange.success', { amount }), businessDate);
-      onClose();
-    },
+    successKey: 'members.exchange.success',
+    onClose,
   });
   const paidInBalance = getPaidInBalance(member);
-  const amount = amountSchema.safeParse(form.values.amount).data ?? ZERO_AMOUNT;
+  const amount = getTypedAmount(form.values.amount);
   const payableAmount = getMinAmount(amount, paidInBalance);
   const forfeitedBonus = calculateForfeitedBonus(member, payableAmount);
   const balanceAfter = subtractAmount(member.balance, sumAmounts([payableAmount, forfeitedBonus]));

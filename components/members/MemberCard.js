@@ -7,7 +7,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { memberCardColors } from '../../lib/design/members';
 import { iconSizes, radius, spacing } from '../../lib/design/tokens';
 import { joinDetails } from '../../lib/i18n/joinDetails';
-import { formatPercentage } from '../../lib/members/formatPercentage';
 import { formatPoints } from '../../lib/members/formatPoints';
 import { Column } from '../ui/Column';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -30,9 +29,9 @@ const STYLES = {
 };
 
 function TierBadge({ tier }) {
-  const { t } = useFormat();
+  const { t, formatPercent } = useFormat();
   const discountText =
-    isPositiveAmount(tier.discountPct) && t('members.percentOff', { percentage: formatPercentage(tier.discountPct) });
+    isPositiveAmount(tier.discountPct) && t('members.percentOff', { percentage: formatPercent(tier.discountPct) });
   return (
     <Row gap="xxs" style={STYLES.tierBadge}>
       <Feather name="award" size={iconSizes.small} color={memberCardColors.tierText} aria-hidden />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { hasStore } from '../../domain/permissions.js';
 import { useMemberHistory } from '../../hooks/members/useMemberHistory';
 import { useToday } from '../../hooks/useNow';
-import { HISTORY_LIST_ICONS } from '../../lib/members/history';
+import { getHistoryEmptyState } from '../../lib/members/history';
 import { openCouponEditor } from '../../lib/promotions/destinations';
 import { useStaff } from '../../providers/StaffContext';
 import { CouponRow } from '../promotions/CouponRow';
@@ -15,13 +15,13 @@ import { CardChangeSheet } from './CardChangeSheet';
 import { VisitRow } from './VisitRow';
 
 /** The member's card changes, visits or coupons. `children` scroll with the list, above it. */
-export function MemberHistory({ memberId, children }) {
+export function MemberHistory({ member, children }) {
   const { t } = useTranslation();
   const { can, user, chainStores } = useStaff();
   const today = useToday();
   const [listName, setListName] = useState('cardChanges');
   const [openCardChange, setOpenCardChange] = useState(null);
-  const { resource, openCouponCount } = useMemberHistory(memberId, listName);
+  const { resource, openCouponCount } = useMemberHistory(member.id, listName);
 
   /** The action that opens the bill behind a visit or card change, or undefined if the user may not see it. */
   function getBillAction({ sessionId, storeId, businessDate }) {
@@ -57,15 +57,12 @@ export function MemberHistory({ memberId, children }) {
             <ChipRow options={options} value={listName} onChange={setListName} />
           </>
         }
-        empty={{
-          icon: HISTORY_LIST_ICONS[listName],
-          title: t(`members.lists.${listName}.empty`),
-          message: t(`members.lists.${listName}.emptyHint`),
-        }}
+        empty={getHistoryEmptyState(t, listName)}
         renderItem={renderers[listName]}
       />
       {openCardChange && (
         <CardChangeSheet
+          member={member}
           cardChange={openCardChange}
           onOpenBill={getBillAction(openCardChange)}
           onClose={() => setOpenCardChange(null)}

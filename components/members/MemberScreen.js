@@ -36,7 +36,7 @@ export function MemberScreen({ memberId, isPane = false }) {
   return (
     <Screen isTab={isPane} scroll={false} maxWidth={sizes.formWidth} header={header}>
       {member ? (
-        <MemberHistory memberId={memberId}>
+        <MemberHistory member={member}>
           <MemberCard member={member} tiers={tiers} />
           <MemberActions member={member} />
         </MemberHistory>

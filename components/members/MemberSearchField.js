@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseMemberCode } from '../../domain/members/memberCode.js';
 import { useMemberCodeLookup } from '../../hooks/members/useMemberCodeLookup';
 import { useAction } from '../../hooks/useAction';
-import { IconButton } from '../ui/IconButton';
-import { ScanSheet } from '../ui/ScanSheet';
+import { ScanButton } from '../ui/ScanButton';
 import { SearchField } from '../ui/SearchField';
 
 /** `onScan(sessionMember)` follows a member code from the camera, or from a USB scanner that types into the field. */
 export function MemberSearchField({ value, onChangeText, onScan }) {
   const { t } = useTranslation();
   const findMemberByCode = useMemberCodeLookup();
-  const [isScanning, setIsScanning] = useState(false);
 
   async function handleCode(code) {
     await onScan(await findMemberByCode(code));
@@ -24,22 +21,12 @@ export function MemberSearchField({ value, onChangeText, onScan }) {
   });
 
   return (
-    <>
-      <SearchField
-        label={t('members.search')}
-        value={value}
-        onChangeText={onChangeText}
-        onSubmitEditing={handleSubmit}
-        trailing={<IconButton icon="maximize" isPlain label={t('members.scan')} onPress={() => setIsScanning(true)} />}
-      />
-      {isScanning && (
-        <ScanSheet
-          title={t('members.scan')}
-          label={t('members.code')}
-          onCode={handleCode}
-          onClose={() => setIsScanning(false)}
-        />
-      )}
-    </>
+    <SearchField
+      label={t('members.search')}
+      value={value}
+      onChangeText={onChangeText}
+      onSubmitEditing={handleSubmit}
+      trailing={<ScanButton title={t('members.scan')} label={t('members.code')} onCode={handleCode} />}
+    />
   );
 }

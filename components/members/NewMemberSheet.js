@@ -27,7 +27,7 @@ export function NewMemberSheet({ searchText = '', onCreated, onClose }) {
   });
   return (
     <FormSheet form={form} title={t('members.new')} submitLabel={t('members.create')} onClose={onClose}>
-      <TextField name="name" label={t('common.name')} autoCapitalize="words" autoComplete="off" autoFocus />
+      <TextField name="name" label={t('members.name')} autoCapitalize="words" autoComplete="off" autoFocus />
       <TextField name="phone" label={t('members.phone')} inputMode="tel" autoComplete="off" />
       <PinField label={t('members.pin.optional')} hint={t('members.pin.optionalHint')} />
     </FormSheet>

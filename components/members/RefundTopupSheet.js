@@ -1,7 +1,6 @@
 import { refundTopupSchema } from '../../domain/members/schemas.js';
 import { subtractAmount } from '../../domain/money.js';
-import { usePostingFeedback } from '../../hooks/members/usePostingFeedback';
-import { useCommandForm } from '../../hooks/useForm';
+import { useCardChangeForm } from '../../hooks/members/useCardChangeForm';
 import { useFormat } from '../../hooks/useFormat';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -10,18 +9,16 @@ import { ValueRow } from '../ui/ValueRow';
 
 export function RefundTopupSheet({ topup, onClose }) {
   const { t, formatMessage, formatMoney } = useFormat();
-  const showPosted = usePostingFeedback();
+
   const amount = subtractAmount(topup.amount, topup.bonusAmount);
-  const form = useCommandForm({
+  const form = useCardChangeForm({
     commandName: 'refundTopup',
-    movesMoney: true,
     schema: refundTopupSchema,
     input: { storeId: topup.storeId, cardChangeId: topup.id },
     initialValues: { reason: '' },
-    onSuccess({ businessDate }) {
-      showPosted(formatMessage('members.refund.success', { amount }), businessDate);
-      onClose();
-    },
+    successKey: 'members.refund.success',
+    successValues: { amount },
+    onClose,
   });
   return (
     <FormSheet

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveTierSchema } from '../../domain/members/schemas.js';
-import { useSaveForm } from '../../hooks/useSaveForm';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
-import { formatPercentage } from '../../lib/members/formatPercentage';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -19,7 +18,7 @@ export function TierSheet({ rule: { id: tierId, name = '', minSpend = '', discou
     commandName: 'saveTier',
     schema: saveTierSchema,
     input: { tierId },
-    initialValues: { name, minSpend, discountPct: formatPercentage(discountPct) },
+    initialValues: { name, minSpend, discountPct: String(Number(discountPct)) },
     onClose,
   });
 

@@ -3,7 +3,6 @@ import { isPositiveAmount } from '../../domain/money.js';
 import { ACCESS } from '../../domain/permissions.js';
 import { useTiers } from '../../hooks/members/useTiers';
 import { useFormat } from '../../hooks/useFormat';
-import { formatPercentage } from '../../lib/members/formatPercentage';
 import { mapResource } from '../../lib/resourceState';
 import { useStaff } from '../../providers/StaffContext';
 import { RuleListScreen } from '../promotions/RuleListScreen';
@@ -11,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 import { TierSheet } from './TierSheet';
 
 function TierRow({ tier: { name, minSpend, discountPct }, onPress }) {
-  const { t, formatMessage } = useFormat();
+  const { t, formatMessage, formatPercent } = useFormat();
   const hasDiscount = isPositiveAmount(discountPct);
   return (
     <ListRow
@@ -21,7 +20,7 @@ function TierRow({ tier: { name, minSpend, discountPct }, onPress }) {
       subtitle={formatMessage(isPositiveAmount(minSpend) ? 'members.tiers.from' : 'members.tiers.onJoining', {
         amount: minSpend,
       })}
-      value={hasDiscount ? t('members.percentOff', { percentage: formatPercentage(discountPct) }) : undefined}
+      value={hasDiscount ? t('members.percentOff', { percentage: formatPercent(discountPct) }) : undefined}
       onPress={onPress}
     />
   );

@@ -1,15 +1,16 @@
+import { TOPUP_METHODS } from '../../domain/members/schemas.js';
 import { sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
 import { useTopupForm } from '../../hooks/members/useTopupForm';
 import { useTopupOffers } from '../../hooks/promotions/useTopupOffers';
 import { useFormat } from '../../hooks/useFormat';
+import { getTypedAmount } from '../../lib/members/getTypedAmount';
 import { useColors } from '../../providers/ThemeProvider';
 import { AmountField } from '../form/AmountField';
-import { FormBody } from '../form/FormBody';
+import { FormSheet } from '../form/FormSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Grid } from '../ui/Grid';
 import { ResourceView } from '../ui/ResourceView';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
 
@@ -41,24 +42,25 @@ export function TopupSheet({ member, onClose }) {
   const { t, formatMoney } = useFormat();
   const offersResource = useTopupOffers();
   const offers = offersResource.data?.filter(({ active }) => active) ?? [];
-  const { form, amount = ZERO_AMOUNT, offer, submitWith } = useTopupForm({ member, offers, onSuccess: onClose });
+  const { form, offer, submitTopup } = useTopupForm({ member, offers, onClose });
+  const amount = getTypedAmount(form.values.amount);
   const bonusAmount = offer?.bonusAmount ?? ZERO_AMOUNT;
 
-  const footer = Object.entries(ICON_BY_METHOD).map(([method, icon]) => (
+  const footer = TOPUP_METHODS.map((method) => (
     <Button
       key={method}
       flex={1}
-      icon={icon}
+      icon={ICON_BY_METHOD[method]}
       label={t(`members.topup.methods.${method}`)}
       disabled={form.isSubmitting || !offersResource.data}
-      onPress={() => submitWith(method)}
+      onPress={() => submitTopup(method)}
     />
   ));
   return (
-    <Sheet title={t('members.actions.topUp')} subtitle={member.name} footer={footer} onClose={onClose}>
+    <FormSheet form={form} title={t('members.actions.topUp')} subtitle={member.name} footer={footer} onClose={onClose}>
       <ResourceView resource={offersResource}>
         {() => (
-          <FormBody form={form}>
+          <>
             {offers.length > 0 && (
               <Grid>
                 {offers.map((candidate) => (
@@ -80,9 +82,9 @@ export function TopupSheet({ member, onClose }) {
               />
               <ValueRow label={t('members.topup.collect')} value={formatMoney(amount)} isTotal />
             </Card>
-          </FormBody>
+          </>
         )}
       </ResourceView>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,11 +6,12 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useCommandForm } from '../../hooks/useForm';
 import { useAccount } from '../../providers/AccountProvider';
 import { useMembership } from '../../providers/MembershipContext';
+import { SignOutButton } from '../auth/SignOutButton';
 import { FormBody } from '../form/FormBody';
 import { TextField } from '../form/TextField';
-import { SignOutButton } from '../auth/SignOutButton';
+import { PinField } from '../members/PinField';
 import { Button } from '../ui/Button';
-import { StoreField } from './StoreField';
+import { HallStoreField } from './HallStoreField';
 import { WelcomeLayout } from './WelcomeLayout';
 
 function JoinForm() {
@@ -21,13 +22,14 @@ function JoinForm() {
     commandName: 'joinHall',
     schema: joinHallSchema,
     input: { chainId },
-    initialValues: { name: '', storeId: homeStore.id },
+    initialValues: { name: '', pin: '', storeId: homeStore.id },
     onSuccess: () => showSuccess(t('portal.join.success', { name: hall.name })),
   });
   return (
     <FormBody form={form}>
-      <TextField name="name" label={t('portal.join.name')} autoComplete="name" autoCapitalize="words" submitsForm />
-      <StoreField label={t('portal.join.store')} />
+      <TextField name="name" label={t('portal.join.name')} autoComplete="name" autoCapitalize="words" />
+      <HallStoreField label={t('portal.join.store')} />
+      <PinField label={t('members.pin.optional')} hint={t('portal.join.pinHint')} />
       <Button label={t('portal.join.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </FormBody>
   );

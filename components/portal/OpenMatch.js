@@ -22,10 +22,10 @@ export function OpenMatch({ match, bookings }) {
   const { t } = useTranslation();
   const { chainId } = useMembership();
   const { showSuccess } = useFeedback();
-  const { getStore, formatStart } = useStoreTimeFormat();
+  const { getStoreName, formatPeriod } = useStoreTimeFormat();
   const bookOwnMatch = useCommand('bookOwnMatch');
   const [chosenSlot, setChosenSlot] = useState(null);
-  const storeName = getStore(match.storeId).name;
+  const storeName = getStoreName(match.storeId);
 
   async function handleConfirm() {
     await bookOwnMatch({ chainId, matchId: match.id, slotId: chosenSlot.id });
@@ -41,8 +41,8 @@ export function OpenMatch({ match, bookings }) {
           return (
             <ListRow
               key={slot.id}
-              title={formatStart(slot.startAt, match.storeId)}
-              subtitle={t('portal.matches.placeCount', { count: slot.freeCount })}
+              title={formatPeriod(slot, match.storeId)}
+              subtitle={t('bookings.placesLeft', { count: slot.freeCount })}
               trailing={<Badge label={t(`portal.matches.states.${state}`)} tone={TONE_BY_STATE[state]} />}
               onPress={state === 'open' ? () => setChosenSlot(slot) : undefined}
             />
@@ -52,7 +52,7 @@ export function OpenMatch({ match, bookings }) {
       {chosenSlot && (
         <ConfirmSheet
           title={match.name}
-          message={`${formatStart(chosenSlot.startAt, match.storeId)} · ${storeName}`}
+          message={joinDetails([formatPeriod(chosenSlot, match.storeId), storeName])}
           confirmLabel={t('portal.matches.book')}
           onConfirm={handleConfirm}
           onClose={() => setChosenSlot(null)}

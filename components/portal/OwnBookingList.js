@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../domain/time.js';
 import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useNow } from '../../hooks/useNow';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useMembership } from '../../providers/MembershipContext';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -10,12 +13,13 @@ import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 
-/** The member's match places and reserved tables, soonest first, each of which they can cancel. */
+/** The member's match places and reserved tables, soonest first. A match place can be cancelled until it starts. */
 export function OwnBookingList({ bookings, reservations }) {
   const { t } = useTranslation();
   const { chainId } = useMembership();
   const { showSuccess } = useFeedback();
-  const { getStore, formatStart } = useStoreTimeFormat();
+  const { getStoreName, formatPeriod } = useStoreTimeFormat();
+  const now = useNow(MINUTE_MS);
   const cancelOwnBooking = useCommand('cancelOwnBooking');
   const cancelOwnReservation = useCommand('cancelOwnReservation');
   const [chosenEntry, setChosenEntry] = useState(null);
@@ -27,24 +31,27 @@ export function OwnBookingList({ bookings, reservations }) {
       startAt: slot,
       icon: 'award',
       title: eventName,
+      isCancellable: slot > now,
       cancel: () => cancelOwnBooking({ chainId, bookingId: id }),
     })),
-    ...reservations.map(({ id, storeId, tableLabel, startAt }) => ({
+    ...reservations.map(({ id, storeId, tableLabel, startAt, endAt }) => ({
       id,
       storeId,
       startAt,
+      endAt,
       icon: 'grid',
       title: t('members.tableBill', { label: tableLabel }),
+      isCancellable: true,
       cancel: () => cancelOwnReservation({ chainId, reservationId: id }),
     })),
   ].sort((left, right) => left.startAt - right.startAt);
   if (entries.length === 0) return null;
 
-  const formatDetail = ({ startAt, storeId }) => `${formatStart(startAt, storeId)} · ${getStore(storeId).name}`;
+  const formatDetail = (entry) => joinDetails([formatPeriod(entry, entry.storeId), getStoreName(entry.storeId)]);
 
   async function handleConfirm() {
     await chosenEntry.cancel();
-    showSuccess(t('portal.bookings.cancelled'));
+    showSuccess(t('bookings.cancelled'));
   }
 
   return (
@@ -58,7 +65,11 @@ export function OwnBookingList({ bookings, reservations }) {
             tone="info"
             title={entry.title}
             subtitle={formatDetail(entry)}
-            trailing={<Button variant="link" label={t('common.cancel')} onPress={() => setChosenEntry(entry)} />}
+            trailing={
+              entry.isCancellable && (
+                <Button variant="link" label={t('common.cancel')} onPress={() => setChosenEntry(entry)} />
+              )
+            }
           />
         ))}
       </RowGroup>
@@ -67,7 +78,7 @@ export function OwnBookingList({ bookings, reservations }) {
           title={chosenEntry.title}
           message={formatDetail(chosenEntry)}
           confirmLabel={t('portal.bookings.cancel')}
-          cancelLabel={t('portal.bookings.keep')}
+          cancelLabel={t('bookings.keep')}
           isDestructive
           onConfirm={handleConfirm}
           onClose={() => setChosenEntry(null)}

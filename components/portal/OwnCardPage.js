@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getStoreDate } from '../../domain/time.js';
 import { useClockValue } from '../../hooks/useNow';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { HISTORY_LIST_ICONS } from '../../lib/members/history';
+import { getHistoryEmptyState } from '../../lib/members/history';
 import { useMembership } from '../../providers/MembershipContext';
 import { CardChangeRow } from '../members/CardChangeRow';
 import { MemberCard } from '../members/MemberCard';
@@ -39,11 +39,7 @@ export function OwnCardPage() {
     <ResourceList
       resource={{ ...list, retry: () => Promise.all([list.retry(), reload()]) }}
       header={header}
-      empty={{
-        icon: HISTORY_LIST_ICONS[listName],
-        title: t(`members.lists.${listName}.empty`),
-        message: t(`members.lists.${listName}.emptyHint`),
-      }}
+      empty={getHistoryEmptyState(t, listName)}
       renderItem={renderers[listName]}
     />
   );

@@ -1,58 +1,38 @@
-import { MAX_ADVANCE_DAY_COUNT, RESERVATION_DURATIONS } from '../../domain/bookings/reservation.js';
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_RESERVATION_MINUTES, getSuggestedMemberStart } from '../../domain/bookings/reservation.js';
 import { reserveOwnTableSchema } from '../../domain/portal/schemas.js';
-import { addDays, formatHour, getWallClock, HOUR_MS } from '../../domain/time.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
-import { useFormat } from '../../hooks/useFormat';
-import { useRuntime } from '../../providers/AccountProvider';
+import { getWallClock, MINUTE_MS } from '../../domain/time.js';
+import { useNow } from '../../hooks/useNow';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { useMembership } from '../../providers/MembershipContext';
-import { ChoiceField } from '../form/ChoiceField';
-import { DateField } from '../form/DateField';
+import { ReservationPeriodFields } from '../bookings/ReservationPeriodFields';
 import { FormSheet } from '../form/FormSheet';
-import { TimeField } from '../form/TimeField';
-import { StoreField } from './StoreField';
+import { HallStoreField } from './HallStoreField';
+import { TableTypeField } from './TableTypeField';
 
 export function ReserveTableSheet({ onClose }) {
-  const { t } = useFormat();
+  const { t } = useTranslation();
   const { chainId, homeStore } = useMembership();
-  const { showSuccess } = useFeedback();
-  const { getNow } = useRuntime();
-  const { timezone } = homeStore;
-  const { date: today } = getWallClock({ timestampMs: getNow(), timezone });
-  const nextHour = getWallClock({ timestampMs: getNow() + HOUR_MS, timezone });
-  const form = useCommandForm({
+  const now = useNow(MINUTE_MS);
+  const form = useSaveForm({
     commandName: 'reserveOwnTable',
     schema: reserveOwnTableSchema,
     input: { chainId },
     initialValues: {
       storeId: homeStore.id,
-      date: nextHour.date,
-      time: formatHour(Math.max(nextHour.hour, homeStore.openHour)),
-      minutes: 120,
+      tableTypeId: null,
+      ...getSuggestedMemberStart({ store: homeStore, now }),
+      minutes: DEFAULT_RESERVATION_MINUTES,
     },
-    onSuccess({ tableLabel }) {
-      showSuccess(t('portal.reserve.success', { label: tableLabel }));
-      onClose();
-    },
+    successMessage: ({ tableLabel }) => t('portal.reserve.success', { label: tableLabel }),
+    onClose,
   });
+
   return (
-    <FormSheet
-      form={form}
-      title={t('portal.pages.book.action')}
-      submitLabel={t('portal.reserve.submit')}
-      onClose={onClose}
-    >
-      <StoreField />
-      <DateField name="date" label={t('common.date')} minDate={today} maxDate={addDays(today, MAX_ADVANCE_DAY_COUNT)} />
-      <TimeField name="time" label={t('portal.reserve.time')} />
-      <ChoiceField
-        name="minutes"
-        label={t('portal.reserve.duration')}
-        options={RESERVATION_DURATIONS.map((value) => ({
-          value,
-          label: t('portal.reserve.hours', { hours: value / 60 }),
-        }))}
-      />
+    <FormSheet form={form} title={t('bookings.reserve')} submitLabel={t('bookings.confirmReserve')} onClose={onClose}>
+      <HallStoreField onChange={() => form.setFieldValue('tableTypeId', null)} />
+      <TableTypeField />
+      <ReservationPeriodFields today={getWallClock({ timestampMs: now, timezone: homeStore.timezone }).date} />
     </FormSheet>
   );
 }

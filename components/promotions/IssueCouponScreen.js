@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { COUPON_TYPES } from '../../domain/promotions/coupon.js';
 import { issueCouponsSchema } from '../../domain/promotions/schemas.js';
 import { addDays } from '../../domain/time.js';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useCommandForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useNow';
+import { useSaveForm } from '../../hooks/useSaveForm';
 import { goBack } from '../../lib/navigation';
 import { useStaff } from '../../providers/StaffContext';
 import { FormScreen } from '../form/FormScreen';
@@ -17,9 +16,8 @@ const DEFAULT_VALID_DAY_COUNT = 30;
 export function IssueCouponScreen({ memberIds, type, value = '' }) {
   const { t } = useTranslation();
   const { store } = useStaff();
-  const { showSuccess } = useFeedback();
   const today = useToday();
-  const form = useCommandForm({
+  const form = useSaveForm({
     commandName: 'issueCoupons',
     schema: issueCouponsSchema,
     input: { storeId: store.id },
@@ -31,10 +29,8 @@ export function IssueCouponScreen({ memberIds, type, value = '' }) {
       validTo: addDays(today, DEFAULT_VALID_DAY_COUNT - 1),
       memberIds,
     },
-    onSuccess({ couponIds }) {
-      showSuccess(t('promotions.coupons.issued', { count: couponIds.length }));
-      goBack();
-    },
+    successMessage: ({ couponIds }) => t('promotions.coupons.issued', { count: couponIds.length }),
+    onClose: goBack,
   });
   return (
     <FormScreen

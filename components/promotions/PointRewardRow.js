@@ -1,4 +1,5 @@
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatPoints } from '../../lib/members/formatPoints';
 import { formatCouponValue } from '../../lib/promotions/formatCouponValue';
 import { ListRow } from '../ui/ListRow';
@@ -12,9 +13,13 @@ export function PointRewardRow({ reward, missingPoints = 0, onPress }) {
       icon="star"
       tone={reward.active && !missingText ? 'accent' : 'neutral'}
       title={reward.name}
-      subtitle={`${formatCouponValue(format, reward)} · ${t('promotions.rewards.dayCount', { count: reward.validDayCount })}`}
+      subtitle={joinDetails([
+        formatCouponValue(format, reward),
+        t('promotions.rewards.dayCount', { count: reward.validDayCount }),
+      ])}
       value={formatPoints(format, reward.points)}
       valueDetail={reward.active ? missingText : t('common.inactive')}
+      hasChevron={false}
       onPress={onPress}
     />
   );

@@ -37,7 +37,6 @@ export function PointRewardsScreen() {
       textKey="promotions.rewards"
       icon="star"
       resource={useCollection(queryPointRewards())}
-      canEdit
       renderRow={(reward, onPress) => <PointRewardRow reward={reward} onPress={onPress} />}
       EditorSheet={PointRewardSheet}
     />

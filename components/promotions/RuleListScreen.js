@@ -8,10 +8,10 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 /**
- * A chain-wide list of tiers, offers or rewards, each edited in `<EditorSheet rule onClose />`, where a new `rule` is
- * `{}`. Under `textKey` the locale files hold `title`, `hint`, `add`, `empty` and `emptyHint`.
+ * A chain-wide list of tiers, offers, rewards, deals or packages, each edited in `<EditorSheet rule onClose />`, where
+ * a new `rule` is `{}`. Under `textKey` the locale files hold `title`, `hint`, `add`, `empty` and `emptyHint`.
  */
-export function RuleListScreen({ textKey, icon, resource, canEdit, renderRow, EditorSheet }) {
+export function RuleListScreen({ textKey, icon, resource, canEdit = true, renderRow, EditorSheet }) {
   const { t } = useTranslation();
   const [editedRule, setEditedRule] = useState(null);
   return (

@@ -10,17 +10,16 @@ import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { VoucherTermFields } from './VoucherTermFields';
 
-const BLANK_DEAL = { name: '', platform: PLATFORMS[0], faceValue: '', settleValue: '', packageId: null, active: true };
+const NEW_DEAL = { name: '', platform: PLATFORMS[0], faceValue: '', settleValue: '', packageId: null, active: true };
 
-export function DealSheet({ offer, onClose }) {
+export function DealSheet({ rule: { id: dealId, ...deal }, onClose }) {
   const { t, formatMinutes } = useFormat();
   const packages = useCollection(queryPackages()).data ?? [];
-  const { id: dealId, ...initialValues } = offer ?? BLANK_DEAL;
   const form = useSaveForm({
     commandName: 'saveDeal',
     schema: saveDealSchema,
     input: { dealId },
-    initialValues,
+    initialValues: { ...NEW_DEAL, ...deal },
     onClose,
   });
   const packageOptions = packages.map(({ id, name, minutes }) => ({
@@ -31,8 +30,8 @@ export function DealSheet({ offer, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={offer?.name ?? t('vouchers.deals.add')}
-      subtitle={offer && t('vouchers.deals.editHint')}
+      title={deal.name ?? t('vouchers.deals.add')}
+      subtitle={dealId && t('vouchers.deals.editHint')}
       onClose={onClose}
     >
       <TextField name="name" label={t('common.name')} hint={t('vouchers.deals.nameHint')} />
@@ -43,7 +42,7 @@ export function DealSheet({ offer, onClose }) {
         hint={t('vouchers.deals.paysForHint')}
         options={[{ value: null, label: t('vouchers.deals.anything') }, ...packageOptions]}
       />
-      {offer && <SwitchField name="active" label={t('vouchers.onSale')} hint={t('vouchers.deals.onSaleHint')} />}
+      {dealId && <SwitchField name="active" label={t('vouchers.onSale')} hint={t('vouchers.deals.onSaleHint')} />}
     </FormSheet>
   );
 }

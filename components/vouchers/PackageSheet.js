@@ -7,22 +7,22 @@ import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { Grid } from '../ui/Grid';
 
-const BLANK_PACKAGE = { name: '', minutes: '120', price: '', active: true };
-
-export function PackageSheet({ offer, onClose }) {
+export function PackageSheet({
+  rule: { id: packageId, name = '', minutes = '120', price = '', active = true },
+  onClose,
+}) {
   const { t } = useTranslation();
-  const { id: packageId, ...initialValues } = offer ?? BLANK_PACKAGE;
   const form = useSaveForm({
     commandName: 'savePackage',
     schema: savePackageSchema,
     input: { packageId },
-    initialValues,
+    initialValues: { name, minutes, price, active },
     onClose,
   });
   return (
     <FormSheet
       form={form}
-      title={offer?.name ?? t('vouchers.packages.add')}
+      title={packageId ? name : t('vouchers.packages.add')}
       subtitle={t('vouchers.packages.extraMinutesHint')}
       onClose={onClose}
     >
@@ -31,7 +31,7 @@ export function PackageSheet({ offer, onClose }) {
         <TextField name="minutes" label={t('vouchers.packages.minutes')} inputMode="numeric" />
         <AmountField name="price" label={t('vouchers.packages.price')} />
       </Grid>
-      {offer && <SwitchField name="active" label={t('vouchers.onSale')} hint={t('vouchers.packages.onSaleHint')} />}
+      {packageId && <SwitchField name="active" label={t('vouchers.onSale')} hint={t('vouchers.packages.onSaleHint')} />}
     </FormSheet>
   );
 }

@@ -2,22 +2,28 @@ import { scaleAmount, toCents } from '../../domain/money.js';
 import { queryPackages } from '../../domain/queries/vouchers.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useCollection } from '../../hooks/useSubscription';
-import { OfferListScreen } from './OfferListScreen';
+import { RuleListScreen } from '../promotions/RuleListScreen';
+import { OfferRow } from './OfferRow';
 import { PackageSheet } from './PackageSheet';
 
 export function PackagesScreen() {
   const { formatMoney, formatMinutes, formatRate } = useFormat();
   return (
-    <OfferListScreen
+    <RuleListScreen
       textKey="vouchers.packages"
       icon="clock"
       resource={useCollection(queryPackages())}
-      EditSheet={PackageSheet}
-      getRowProps={({ minutes, price }) => ({
-        subtitle: formatMinutes(minutes),
-        value: formatMoney(price),
-        valueDetail: formatRate(toCents(scaleAmount(price, 60, minutes))),
-      })}
+      renderRow={(offer, onPress) => (
+        <OfferRow
+          offer={offer}
+          icon="clock"
+          subtitle={formatMinutes(offer.minutes)}
+          value={formatMoney(offer.price)}
+          valueDetail={formatRate(toCents(scaleAmount(offer.price, 60, offer.minutes)))}
+          onPress={onPress}
+        />
+      )}
+      EditorSheet={PackageSheet}
     />
   );
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { compareAmounts, subtractAmount } from '../../domain/money.js';
+import { useTranslation } from 'react-i18next';
 import { payoutFormSchema } from '../../domain/vouchers/schemas.js';
-import { useCommand } from '../../hooks/useCommand';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
@@ -13,55 +11,32 @@ import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { SelectField } from '../form/SelectField';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ResourceView } from '../ui/ResourceView';
 import { ValueRow } from '../ui/ValueRow';
-import { StoreField } from './StoreField';
+import { ConfirmPayoutSheet } from './ConfirmPayoutSheet';
+import { VoucherStoreField } from './VoucherStoreField';
 
-function ConfirmPayoutSheet({ payout, receivable, onRecorded, onClose }) {
-  const { t, formatMessage, formatSignedMoney } = useFormat();
-  const { showSuccess } = useFeedback();
-  const recordPayout = useCommand('recordPayout', { movesMoney: true });
-  const { expectedAmount, voucherCount } = receivable.data;
-
-  async function handleConfirm() {
-    try {
-      await recordPayout({ ...payout, expectedAmount });
-    } catch (error) {
-      if (error.reason === 'RECEIVABLE_CHANGED') receivable.retry();
-      throw error;
-    }
-    showSuccess(t('vouchers.payoutRecorded'));
-    onRecorded();
-  }
-
+function ExpectedPayout({ receivable }) {
+  const { t, formatMoney } = useFormat();
+  if (!receivable.data && receivable.error) return <ResourceView resource={receivable}>{() => null}</ResourceView>;
+  const { voucherCount, expectedAmount } = receivable.data ?? {};
+  if (voucherCount === 0) return <Banner message={t('errors.NOTHING_RECEIVABLE')} />;
   return (
-    <ConfirmSheet
-      title={formatMessage('vouchers.confirmPayout', {
-        amount: payout.amount,
-        platform: t(`platforms.${payout.platform}`),
-      })}
-      message={t('vouchers.confirmPayoutHint', { count: voucherCount })}
-      confirmLabel={t('vouchers.record')}
-      onConfirm={handleConfirm}
-      onClose={onClose}
-    >
-      {compareAmounts(payout.amount, expectedAmount) !== 0 && (
-        <Banner
-          tone="warning"
-          message={t('vouchers.payoutDifference', {
-            difference: formatSignedMoney(subtractAmount(payout.amount, expectedAmount)),
-          })}
-        />
+    <Card isSubtle>
+      {receivable.data ? (
+        <ValueRow label={t('vouchers.expectedFor', { count: voucherCount })} value={formatMoney(expectedAmount)} />
+      ) : (
+        <ValueRow label={t('states.loading')} value="" />
       )}
-    </ConfirmSheet>
+    </Card>
   );
 }
 
 /** Records one transfer from a platform against every voucher that it owes up to a date. */
 export function PayoutSheet({ storeId, platform, onClose }) {
-  const { t, formatMoney } = useFormat();
+  const { t } = useTranslation();
   const today = useToday();
   const [payout, setPayout] = useState(null);
   const form = useForm({
@@ -71,27 +46,24 @@ export function PayoutSheet({ storeId, platform, onClose }) {
   });
   const { amount, ...scope } = form.values;
   const receivable = useServerQuery('previewPayout', scope);
+  const isOwed = receivable.data?.voucherCount > 0;
+
+  const footer = <Button flex={1} label={t('vouchers.review')} disabled={!isOwed} onPress={form.submitForm} />;
+  const fullAmountButton = isOwed && (
+    <Button
+      variant="link"
+      label={t('vouchers.inFull')}
+      onPress={() => form.setFieldValue('amount', receivable.data.expectedAmount)}
+    />
+  );
 
   return (
-    <FormSheet form={form} title={t('vouchers.recordPayout')} submitLabel={t('vouchers.review')} onClose={onClose}>
-      <StoreField />
+    <FormSheet form={form} title={t('vouchers.recordPayout')} footer={footer} onClose={onClose}>
+      <VoucherStoreField />
       <SelectField name="platform" label={t('vouchers.platform')} options={listPlatformOptions(t)} />
       <DateField name="endDate" label={t('vouchers.redeemedUpTo')} maxDate={today} />
-      <ResourceView resource={receivable}>
-        {({ voucherCount, expectedAmount }) =>
-          voucherCount === 0 ? (
-            <Banner message={t('errors.NOTHING_RECEIVABLE')} />
-          ) : (
-            <Card isSubtle>
-              <ValueRow
-                label={t('vouchers.expectedFor', { count: voucherCount })}
-                value={formatMoney(expectedAmount)}
-              />
-            </Card>
-          )
-        }
-      </ResourceView>
-      <AmountField name="amount" label={t('vouchers.amountReceived')} />
+      <ExpectedPayout receivable={receivable} />
+      <AmountField name="amount" label={t('vouchers.amountReceived')} trailing={fullAmountButton} />
       {payout && receivable.data && (
         <ConfirmPayoutSheet
           payout={payout}

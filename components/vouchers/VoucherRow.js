@@ -1,6 +1,7 @@
 import { getVoucherStage } from '../../domain/vouchers/voucher.js';
 import { formatVoucherCode } from '../../domain/vouchers/voucherCode.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { STAGE_STYLES } from '../../lib/vouchers/voucherDisplay';
 import { ListRow } from '../ui/ListRow';
 
@@ -11,7 +12,7 @@ export function VoucherRow({ voucher, onPress }) {
     <ListRow
       {...STAGE_STYLES[stage]}
       title={formatVoucherCode(voucher.id)}
-      subtitle={`${t(`platforms.${voucher.platform}`)} · ${formatDate(voucher.businessDate)}`}
+      subtitle={joinDetails([t(`platforms.${voucher.platform}`), formatDate(voucher.businessDate)])}
       value={formatMoney(voucher.faceValue)}
       valueDetail={t(`vouchers.stages.${stage}`)}
       hasChevron={false}

@@ -1,9 +1,8 @@
 import { queryUnsettledSessions } from '../../domain/queries/core.js';
-import { pressButtons } from '../scripts/support/sceneSteps.js';
+import { loginToEmptyChain, pressButtons } from '../scripts/support/sceneSteps.js';
 
 async function openReceivable(page) {
   await pressButtons('Awaiting payout')(page);
-  await page.waitForTimeout(1000);
   await page
     .getByRole('button')
     .filter({ hasText: /¥.*Awaiting payout/ })
@@ -14,6 +13,16 @@ async function openReceivable(page) {
 async function openUnused(page) {
   await page.getByLabel('Search by code or last four digits').fill('POOL101');
   await pressButtons(/^POOL101/)(page);
+}
+
+async function openRefund(page) {
+  await openUnused(page);
+  await pressButtons('Mark as refunded')(page);
+}
+
+async function openSinglePayout(page) {
+  await openReceivable(page);
+  await pressButtons('Mark as paid out')(page);
 }
 
 async function reviewPayout(page) {
@@ -29,13 +38,19 @@ export const scenes = [
   { name: 'vouchers-orders-all-stores', login: 'owner', route: '/platform-orders?storeId=all' },
   { name: 'vouchers-orders-no-matches', login: 'manager', route: '/platform-orders?platform=groupon' },
   { name: 'vouchers-orders-wide', ...orders, width: 1280, prepare: openReceivable },
+  { name: 'vouchers-orders-empty', ...orders, login: loginToEmptyChain },
+  { name: 'vouchers-menu', ...orders, prepare: pressButtons('More actions') },
   { name: 'vouchers-detail', ...orders, prepare: openUnused },
+  { name: 'vouchers-refund', ...orders, prepare: openRefund },
+  { name: 'vouchers-payout-single', ...orders, prepare: openSinglePayout },
   { name: 'vouchers-add-error', ...orders, prepare: pressButtons('Add a voucher', 'Save') },
   { name: 'vouchers-payout', ...orders, prepare: pressButtons('Record a payout') },
   { name: 'vouchers-payout-confirm', ...orders, prepare: reviewPayout },
   { name: 'vouchers-deals', login: 'manager', route: '/platform-orders/deals' },
+  { name: 'vouchers-deals-empty', login: loginToEmptyChain, route: '/platform-orders/deals' },
   { name: 'vouchers-deal', login: 'manager', route: '/platform-orders/deals', prepare: pressButtons(/^Pool, 2 hours/) },
   { name: 'vouchers-packages', login: 'manager', route: '/packages' },
+  { name: 'vouchers-packages-empty', login: loginToEmptyChain, route: '/packages' },
   { name: 'vouchers-package', login: 'manager', route: '/packages', prepare: pressButtons(/^2 hours/) },
   {
     name: 'vouchers-counter-entry',

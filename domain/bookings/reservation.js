@@ -4,6 +4,7 @@ import { formatHour, getStoreDate, getWallClock, HOUR_MS, MINUTE_MS } from '../t
 export const MIN_RESERVATION_MINUTES = 15;
 export const MAX_RESERVATION_MINUTES = 12 * 60;
 export const RESERVATION_DURATIONS = [60, 90, 120, 180, 240];
+export const DEFAULT_RESERVATION_MINUTES = 120;
 export const MAX_ADVANCE_DAY_COUNT = 90;
 
 /** How long after its start a reservation can still be made, and still shows on its table. */
@@ -17,6 +18,12 @@ export function getSuggestedStart({ store, now, businessDate }) {
   if (isLaterDate) return { date: businessDate, time: SUGGESTED_TIME };
   const { date, hour } = getWallClock({ timestampMs: now + HOUR_MS, timezone: store.timezone });
   return { date, time: formatHour(hour) };
+}
+
+/** The next full hour, or the store's opening hour on that date if it is later. */
+export function getSuggestedMemberStart({ store, now }) {
+  const { date, hour } = getWallClock({ timestampMs: now + HOUR_MS, timezone: store.timezone });
+  return { date, time: formatHour(Math.max(hour, store.openHour)) };
 }
 
 /** A period is `{ startAt, endAt }`, end exclusive, so one may start at the instant at which another ends. */

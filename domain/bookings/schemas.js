@@ -39,17 +39,17 @@ export const bookMatchSchema = storeMatchSchema.extend({ slotId: idSchema, membe
 export const storeBookingSchema = z.object({ storeId: idSchema, bookingId: idSchema });
 export const bookingAttendanceSchema = storeBookingSchema.extend({ hasAttended: z.boolean() });
 
-/** Where and when. Without `tableId`, the first table that is free for the whole period is taken. */
 export const reservationPeriodSchema = z.object({
   storeId: idSchema,
-  tableId: allowBlank(idSchema),
   date: dateSchema,
   time: timeSchema,
   minutes: createIntegerSchema({ min: MIN_RESERVATION_MINUTES, max: MAX_RESERVATION_MINUTES }),
 });
 
+/** Without `tableId`, the server chooses a table that is not reserved during the period. */
 export const createReservationSchema = reservationPeriodSchema
   .extend({
+    tableId: allowBlank(idSchema),
     memberId: allowBlank(idSchema),
     guestName: allowBlank(nameSchema),
     phone: allowBlank(z.string().trim().max(30)),

@@ -4,6 +4,7 @@ import {
   compareAmounts,
   isPositiveAmount,
   MAX_AMOUNT,
+  negateAmount,
   scaleAmount,
   subtractAmount,
   sumAmounts,
@@ -35,6 +36,16 @@ export function addToBalances(member, { amount, bonusAmount }) {
 
 export function isOverdrawn(balances) {
   return compareAmounts(balances.bonusBalance, 0) < 0 || compareAmounts(getPaidInBalance(balances), 0) < 0;
+}
+
+/** The signed `amount` and `bonusAmount` that take the CardChange `topup` back off the card. */
+export function getRefundAmounts(topup) {
+  return { amount: negateAmount(topup.amount), bonusAmount: negateAmount(topup.bonusAmount) };
+}
+
+/** True once the card no longer holds both the paid-in part and the bonus of `topup`. */
+export function isTopupSpent(member, topup) {
+  return isOverdrawn(addToBalances(member, getRefundAmounts(topup)));
 }
 
 export function assertBalanceLimit(member, addedAmount) {

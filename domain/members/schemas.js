@@ -11,7 +11,7 @@ import {
   reasonSchema,
 } from '../schemas.js';
 
-const TOPUP_METHODS = ['cash', 'mobile'];
+export const TOPUP_METHODS = ['cash', 'mobile'];
 export const ADJUSTMENT_DIRECTIONS = ['add', 'deduct'];
 export const BALANCE_PARTS = ['paid_in', 'bonus'];
 export const MAX_PIN_LENGTH = 6;
@@ -42,8 +42,6 @@ export const topUpMemberSchema = z.object({
   method: z.enum(TOPUP_METHODS),
   offerId: allowBlank(idSchema),
 });
-
-export const topupAmountSchema = topUpMemberSchema.pick({ amount: true });
 
 export const refundTopupSchema = z.object({ storeId: idSchema, cardChangeId: idSchema, reason: reasonSchema });
 

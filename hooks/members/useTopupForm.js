@@ -1,41 +1,38 @@
 import { useRef } from 'react';
-import { topupAmountSchema } from '../../domain/members/schemas.js';
+import { TOPUP_METHODS, topUpMemberSchema } from '../../domain/members/schemas.js';
+import { amountSchema } from '../../domain/schemas.js';
 import { useStaff } from '../../providers/StaffContext';
-import { useCommand } from '../useCommand';
-import { useForm } from '../useForm';
-import { useFormat } from '../useFormat';
-import { usePostingFeedback } from './usePostingFeedback';
+import { useCardChangeForm } from './useCardChangeForm';
 
-/** A top-up takes the offer for its amount, whether that was tapped or typed. `submitWith(method)` sends it. */
-export function useTopupForm({ member, offers, onSuccess }) {
-  const { formatMessage } = useFormat();
+/** A top-up takes the offer for its amount, whether that was tapped or typed. `submitTopup(method)` sends it. */
+export function useTopupForm({ member, offers, onClose }) {
   const { store } = useStaff();
-  const showPosted = usePostingFeedback();
-  const topUpMember = useCommand('topUpMember', { movesMoney: true });
-  const methodRef = useRef(null);
-  const findOffer = (amount) => offers.find((offer) => offer.amount === amount);
+  const methodRef = useRef(TOPUP_METHODS[0]);
 
-  const form = useForm({
-    schema: topupAmountSchema,
+  function findOffer(amountText) {
+    const amount = amountSchema.safeParse(amountText).data;
+    return offers.find((offer) => offer.amount === amount);
+  }
+
+  const form = useCardChangeForm({
+    commandName: 'topUpMember',
+    schema: topUpMemberSchema,
     initialValues: { amount: '' },
-    async onSubmit({ amount }) {
-      const { balanceAfter, businessDate } = await topUpMember({
-        storeId: store.id,
-        memberId: member.id,
-        amount,
-        method: methodRef.current,
-        offerId: findOffer(amount)?.id,
-      });
-      showPosted(formatMessage('members.topup.success', { amount, balance: balanceAfter }), businessDate);
-      onSuccess();
-    },
+    toInput: ({ amount }) => ({
+      storeId: store.id,
+      memberId: member.id,
+      amount,
+      method: methodRef.current,
+      offerId: findOffer(amount)?.id,
+    }),
+    successKey: 'members.topup.success',
+    onClose,
   });
 
-  function submitWith(method) {
+  function submitTopup(method) {
     methodRef.current = method;
     return form.submitForm();
   }
 
-  const amount = topupAmountSchema.safeParse(form.values).data?.amount;
-  return { form, amount, offer: findOffer(amount), submitWith };
+  return { form, offer: findOffer(form.values.amount), submitTopup };
 }

@@ -1,16 +1,14 @@
+import { formatBookingPeriod } from '../../lib/bookings/bookingDisplay';
 import { useMembership } from '../../providers/MembershipContext';
 import { useFormat } from '../useFormat';
 
-/** `getStore(storeId)`, and `formatStart(startAt, storeId)`, which gives the day and time on that store's clock. */
+/** `getStoreName(storeId)`, and the `formatPeriod` of a booking on the clock of its own store. */
 export function useStoreTimeFormat() {
-  const { formatInstantDate, formatTime } = useFormat();
+  const format = useFormat();
   const { stores } = useMembership();
   const getStore = (storeId) => stores.find(({ id }) => id === storeId);
-
-  function formatStart(startAt, storeId) {
-    const { timezone } = getStore(storeId);
-    return `${formatInstantDate(startAt, 'medium', timezone)} ${formatTime(startAt, timezone)}`;
-  }
-
-  return { getStore, formatStart };
+  return {
+    getStoreName: (storeId) => getStore(storeId).name,
+    formatPeriod: (period, storeId) => formatBookingPeriod(format, period, getStore(storeId).timezone),
+  };
 }

@@ -1,17 +1,29 @@
 import { isPositiveAmount } from '../../domain/money.js';
+import { DAY_MS } from '../../domain/time.js';
+import { joinDetails } from '../i18n/joinDetails';
 
-export const HISTORY_LIST_ICONS = { cardChanges: 'credit-card', visits: 'map-pin', coupons: 'tag' };
+const LIST_ICONS = { cardChanges: 'credit-card', visits: 'map-pin', coupons: 'tag' };
+const RECENT_EVENT_MS = 180 * DAY_MS;
+
+/** The EmptyState props of the history list `listName`. */
+export function getHistoryEmptyState(t, listName) {
+  return {
+    icon: LIST_ICONS[listName],
+    title: t(`members.lists.${listName}.empty`),
+    message: t(`members.lists.${listName}.emptyHint`),
+  };
+}
 
 export function formatBillName({ t }, { tableLabel }) {
   return tableLabel ? t('members.tableBill', { label: tableLabel }) : t('members.counterSale');
 }
 
-/** When and where a visit or card change happened, on that store's clock. A date before this year shows its year. */
+/** When and where a visit or card change happened, on that store's clock. An old one shows its year instead of its time. */
 export function formatEventOrigin(format, { at, storeId }, { stores, now }) {
   const { name, timezone } = stores.find(({ id }) => id === storeId);
-  const isThisYear = new Date(at).getUTCFullYear() === new Date(now).getUTCFullYear();
-  const time = isThisYear ? format.formatDateTime(at, timezone) : format.formatInstantDate(at, 'long', timezone);
-  return `${time} · ${name}`;
+  const isRecent = now - at < RECENT_EVENT_MS;
+  const time = isRecent ? format.formatDateTime(at, timezone) : format.formatInstantDate(at, 'long', timezone);
+  return joinDetails([time, name]);
 }
 
 export function formatCardChangeTitle(format, cardChange) {

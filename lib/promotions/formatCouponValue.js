@@ -1,8 +1,6 @@
-import { formatPercentage } from '../members/formatPercentage';
-
 /** What a coupon or a point reward takes off a bill, such as "15% off". */
-export function formatCouponValue({ t, formatMoney }, { type, value }) {
+export function formatCouponValue({ t, formatMoney, formatPercent }, { type, value }) {
   return type === 'percent'
-    ? t('members.percentOff', { percentage: formatPercentage(value) })
+    ? t('members.percentOff', { percentage: formatPercent(value) })
     : t('promotions.amountOff', { amount: formatMoney(value) });
 }

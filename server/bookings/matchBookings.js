@@ -1,4 +1,4 @@
-import { countFreePlaces, getBookingId } from '../../domain/bookings/match.js';
+import { getRemainingCapacity, getBookingId } from '../../domain/bookings/match.js';
 import { DomainError } from '../../domain/errors.js';
 import { assertBooked, loadOwnRecord } from './loadOwnRecord.js';
 
@@ -36,7 +36,7 @@ export async function bookMatchSlot(context, { matchId, slotId, memberId }) {
       name: member.name,
     });
   }
-  if (countFreePlaces(slot) <= 0) {
+  if (getRemainingCapacity(slot) <= 0) {
     throw new DomainError('SLOT_FULL', `slot ${slotId} has reached capacity ${slot.capacity}`, { field: 'slotId' });
   }
 

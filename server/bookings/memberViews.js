@@ -1,13 +1,13 @@
 // What a member may see of matches and bookings: no other member's name and no staff note.
-import { countFreePlaces } from '../../domain/bookings/match.js';
+import { getRemainingCapacity } from '../../domain/bookings/match.js';
 import { RESERVATION_GRACE_MS } from '../../domain/bookings/reservation.js';
 import { queryMemberBookings, queryReservations, queryUpcomingMatches } from '../../domain/queries/bookings.js';
 
 const LIST_LIMIT = 50;
 
-/** Matches with their slots that have not started, soonest first. Without `storeId`, those of every store. */
-export async function listOpenMatches({ documents, now }, { storeId } = {}) {
-  const spec = queryUpcomingMatches({ storeId, status: 'open', fromAt: now + 1 });
+/** Matches with their slots that have not started, in every store, soonest first. */
+export async function listOpenMatches({ documents, now }) {
+  const spec = queryUpcomingMatches({ status: 'open', fromAt: now + 1 });
   const matches = await documents.list({ ...spec, limit: LIST_LIMIT });
   return matches.map((match) => ({
     id: match.id,
@@ -20,7 +20,7 @@ export async function listOpenMatches({ documents, now }, { storeId } = {}) {
         id: slot.id,
         startAt: slot.startAt,
         capacity: slot.capacity,
-        freeCount: countFreePlaces(slot),
+        freeCount: getRemainingCapacity(slot),
       })),
   }));
 }

@@ -33,13 +33,20 @@ async function listOverlappingReservations({ documents, store }, period) {
   return reservations.filter((other) => other.status !== 'cancelled' && doPeriodsOverlap(other, period));
 }
 
-async function findUnreservedTable({ documents, store }, overlappingReservations) {
-  const tables = await documents.list(queryStoreTables({ storeId: store.id }));
-  const table = tables.find(
-    ({ id, active }) => active && !overlappingReservations.some(({ tableId }) => tableId === id),
+/** Prefers a table that is free now, because its present guests may still be playing when the reservation starts. */
+async function findUnreservedTable({ documents, store }, tableTypeId, overlappingReservations) {
+  const reservedIds = new Set(overlappingReservations.map(({ tableId }) => tableId));
+  const candidates = (await documents.list(queryStoreTables({ storeId: store.id }))).filter(
+    (table) => table.active && !reservedIds.has(table.id) && (!tableTypeId || table.tableTypeId === tableTypeId),
   );
-  if (!table) throw new DomainError('NO_TABLE_AVAILABLE', `every table of ${store.id} is reserved`, { field: 'time' });
-  return table;
+  if (candidates.length === 0) {
+    throw new DomainError(
+      'NO_TABLE_AVAILABLE',
+      `store ${store.id} has no unreserved table (tableTypeId=${tableTypeId})`,
+      { field: 'time' },
+    );
+  }
+  return candidates.find(({ state }) => state === 'free') ?? candidates[0];
 }
 
 async function loadUnreservedTable({ documents, store }, tableId, overlappingReservations) {
@@ -76,8 +83,8 @@ async function getGuestFields({ documents, chain }, { memberId, guestName, phone
 }
 
 /**
- * Reserves a table of `context.store`. `input` has the fields of `reservationPeriodSchema`, and `memberId` or
- * `guestName`. A member who books without staff may hold only a few upcoming reservations.
+ * Reserves a table of `context.store`. `input` has the fields of `createReservationSchema`, or those of
+ * `reserveOwnTableSchema` and `memberId`. A member who books without staff may hold only a few upcoming reservations.
  */
 export async function reserveTable(context, input) {
   const { documents, services, store, user, now } = context;
@@ -87,7 +94,7 @@ export async function reserveTable(context, input) {
   const overlappingReservations = await listOverlappingReservations(context, period);
   const table = input.tableId
     ? await loadUnreservedTable(context, input.tableId, overlappingReservations)
-    : await findUnreservedTable(context, overlappingReservations);
+    : await findUnreservedTable(context, input.tableTypeId, overlappingReservations);
 
   const reservationId = services.generateId();
   documents.create(`reservations/${reservationId}`, {

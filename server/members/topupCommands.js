@@ -1,7 +1,7 @@
 import { DomainError } from '../../domain/errors.js';
-import { addToBalances, assertBalanceLimit, isOverdrawn } from '../../domain/members/cardBalance.js';
+import { assertBalanceLimit, getRefundAmounts, isTopupSpent } from '../../domain/members/cardBalance.js';
 import { refundTopupSchema, topUpMemberSchema } from '../../domain/members/schemas.js';
-import { negateAmount, subtractAmount, sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
+import { subtractAmount, sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
 import { getPostingDate } from '../ledger/postLedgerEntry.js';
 import { postCardEvent } from './postCardChange.js';
 
@@ -45,12 +45,12 @@ async function handleRefundTopup(context, input) {
   const { documents, now } = context;
   const [topup, businessDate] = await Promise.all([loadRefundableTopup(context, input), getPostingDate(context)]);
   const member = await documents.getRequired(`members/${topup.memberId}`);
-  const { method } = topup;
-  const bonusAmount = negateAmount(topup.bonusAmount);
-  const change = { type: 'refund', amount: negateAmount(topup.amount), bonusAmount, method };
-  if (isOverdrawn(addToBalances(member, change))) {
+  if (isTopupSpent(member, topup)) {
     throw new DomainError('TOPUP_SPENT', `balance ${member.balance} no longer covers cardChange ${topup.id}`);
   }
+  const { method } = topup;
+  const change = { type: 'refund', ...getRefundAmounts(topup), method };
+  const { bonusAmount } = change;
   const amount = subtractAmount(change.amount, bonusAmount);
   const { balanceAfter } = postCardEvent(context, {
     member,

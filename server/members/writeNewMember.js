@@ -29,6 +29,7 @@ export function writeNewMember(
     cardChangeCount: 0,
     points,
     lifetimeSpend,
+    openingSpend: lifetimeSpend,
     visitCount: 0,
     lastVisitAt: null,
     hasPin: false,

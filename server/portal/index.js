@@ -5,6 +5,7 @@ import {
   cancelOwnReservation,
   getOwnBookings,
   listFreeTables,
+  listReservableTableTypes,
   reserveOwnTable,
 } from './ownBookings.js';
 import { listOwnCardChanges, listOwnCoupons, listOwnVisits } from './ownHistory.js';
@@ -26,5 +27,6 @@ export const queries = {
   listOwnCoupons,
   listOwnVisits,
   listFreeTables,
+  listReservableTableTypes,
   getOwnBookings,
 };

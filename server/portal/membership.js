@@ -31,13 +31,16 @@ async function handleLinkOwnCard(context) {
   return linkAccount(context, member);
 }
 
-async function handleJoinHall(context, { name }) {
+async function handleJoinHall(context, { name, pin }) {
   if (context.memberId) return { memberId: context.memberId };
   const phone = getProvenPhone(context);
   if (!phone) throw new DomainError('PHONE_SIGN_IN_NEEDED', `account ${context.auth.uid} has no phone number`);
   if (!context.store.active) throw new DomainError('NOT_FOUND', `store ${context.store.id} is not active`);
   const [existingMember, tiers] = await Promise.all([findMemberByPhone(context, phone), loadTiers(context)]);
-  return linkAccount(context, existingMember ?? writeNewMember(context, { name, phone, tiers }));
+  if (existingMember) return linkAccount(context, existingMember);
+  const member = writeNewMember(context, { name, phone, tiers });
+  if (pin) await writeMemberPin(context, member.id, pin);
+  return linkAccount(context, member);
 }
 
 function toOwnCard({ id, name, phone, balance, bonusBalance, points, lifetimeSpend, hasPin, storeId, createdAt }) {

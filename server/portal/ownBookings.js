@@ -6,9 +6,10 @@ import {
   cancelOwnBookingSchema,
   cancelOwnReservationSchema,
   hallSchema,
+  hallStoreSchema,
   reserveOwnTableSchema,
 } from '../../domain/portal/schemas.js';
-import { queryStores } from '../../domain/queries/core.js';
+import { queryStores, queryStoreTables } from '../../domain/queries/core.js';
 import { bookMatchSlot, cancelBookingRecord } from '../bookings/matchBookings.js';
 import { listMemberBookings, listOpenMatches } from '../bookings/memberViews.js';
 import { cancelReservationRecord, reserveTable } from '../bookings/reservations.js';
@@ -22,6 +23,15 @@ async function handleListFreeTables({ documents }) {
       return { storeId: store.id, tableCount, freeCount: tableCount - occupiedTableCount };
     }),
   };
+}
+
+/** The types of the store's tables in service, in the order of the floor plan. */
+async function handleListReservableTableTypes({ documents }, { storeId }) {
+  const tables = (await documents.list(queryStoreTables({ storeId }))).filter(
+    ({ active, tableTypeId }) => active && tableTypeId,
+  );
+  const namesById = new Map(tables.map(({ tableTypeId, tableTypeName }) => [tableTypeId, tableTypeName]));
+  return { tableTypes: [...namesById].map(([id, name]) => ({ id, name })) };
 }
 
 async function handleGetOwnBookings(context) {
@@ -40,6 +50,7 @@ function handleReserveOwnTable(context, input) {
 const access = ACCESS.member;
 
 export const listFreeTables = { access, schema: hallSchema, handler: handleListFreeTables };
+export const listReservableTableTypes = { access, schema: hallStoreSchema, handler: handleListReservableTableTypes };
 export const getOwnBookings = { access, schema: hallSchema, handler: handleGetOwnBookings };
 export const reserveOwnTable = { access, schema: reserveOwnTableSchema, handler: handleReserveOwnTable };
 export const cancelOwnReservation = { access, schema: cancelOwnReservationSchema, handler: cancelReservationRecord };

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildMemberCode } from '../../domain/members/memberCode.js';
 import { createTestChain } from '../support/app/createTestChain';
-import { expectText, pressButton, typeInto } from '../support/app/interactions';
+import { expectNoText, expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 import { createMember, topUpMember } from '../support/memberFixtures.js';
 
@@ -28,7 +28,7 @@ async function openMember(roleName, prepareMember) {
 test('a search by the last four digits leaves only that member', async () => {
   await openMemberList();
   await typeInto('Name, initials or phone', '5678');
-  await waitFor(() => expect(screen.queryByText('Chen Yu')).toBeNull());
+  await expectNoText('Chen Yu');
   await expectText('王建国');
 });
 
@@ -55,6 +55,14 @@ test('a top-up with an offer takes three taps', async () => {
   await pressButton('¥500.00, +¥100.00 bonus');
   await pressButton('Cash');
   await expectText('¥500.00 paid in · ¥100.00 bonus');
+});
+
+test('closing a top-up with an amount asks first', async () => {
+  await openMember('cashier');
+  await pressButton('Top up');
+  await typeInto('Amount paid', '40');
+  await pressButton('Close');
+  await expectText('Discard your changes?');
 });
 
 test('a top-up whose reply is lost is credited once when the cashier tries again', async () => {

@@ -10,7 +10,7 @@ import { createPortalFunctions } from '../../server/portal/createPortalFunctions
 import { assertRefused } from '../support/billFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import { createMemberChain, sellToMember } from '../support/memberChain.js';
-import { createMember, issueCoupon, MEMBER_PHONE } from '../support/memberFixtures.js';
+import { createMember, issueCoupon, MEMBER_PHONE, topUpMember } from '../support/memberFixtures.js';
 import { openTable } from '../support/sessionFixtures.js';
 
 const OTHER_PHONE = '+8613912345678';
@@ -107,6 +107,20 @@ test('joining with the number of an existing card opens that card', async () => 
   assert.equal((await joinAsGuest(chain, MEMBER_PHONE)).memberId, memberId);
 });
 
+test('a PIN chosen on joining guards card payments', async () => {
+  const chain = await createTestChain();
+  const { memberId } = await createGuest(chain, OTHER_PHONE).execute('joinHall', {
+    storeId: chain.storeId,
+    name: 'Zhao Min',
+    pin: '4321',
+  });
+  await topUpMember(chain, memberId, { amount: '50' });
+  await assertRefused(
+    sellToMember(chain, memberId, { amount: '10.00', method: 'member_card', pin: '1111' }),
+    'WRONG_PIN',
+  );
+});
+
 test('an account without a phone number cannot join', async () => {
   await assertRefused(joinAsGuest(await createTestChain(), undefined), 'PHONE_SIGN_IN_NEEDED');
 });
@@ -195,6 +209,26 @@ test('a member reserves a table and cancels it', async () => {
   assert.equal(await countReservations(), 1);
   await guest.execute('cancelOwnReservation', { reservationId });
   assert.equal(await countReservations(), 0);
+});
+
+async function addSnookerTable({ owner, storeId }) {
+  const { tableTypeId } = await owner.execute('saveTableType', { storeId, name: 'Snooker', rateWindows: [] });
+  await owner.execute('createTables', { storeId, tableTypeId, prefix: 'S', firstNumber: 1, tableCount: 1, rate: '80' });
+  return tableTypeId;
+}
+
+test("a member is offered the types of the store's tables", async () => {
+  const { chain, guest } = await createLinkedChain();
+  const id = await addSnookerTable(chain);
+  const { tableTypes } = await guest.query('listReservableTableTypes', { storeId: chain.storeId });
+  assert.deepEqual(tableTypes, [{ id, name: 'Snooker' }]);
+});
+
+test('a member who chooses a table type gets no table of another', async () => {
+  const { chain, guest } = await createLinkedChain();
+  const input = { storeId: chain.storeId, tableTypeId: await addSnookerTable(chain), ...PERIOD };
+  assert.equal((await guest.execute('reserveOwnTable', input)).tableLabel, 'S1');
+  await assertRefused(guest.execute('reserveOwnTable', input), 'NO_TABLE_AVAILABLE');
 });
 
 test("a member cannot cancel another member's booking or reservation", async () => {

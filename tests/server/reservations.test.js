@@ -4,6 +4,7 @@ import { assertRefused } from '../support/billFixtures.js';
 import { createReservation } from '../support/bookingFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import { createMember, MEMBER_PHONE } from '../support/memberFixtures.js';
+import { openTable } from '../support/sessionFixtures.js';
 
 async function createReservedChain(options) {
   const chain = await createTestChain(options);
@@ -60,6 +61,18 @@ test('without a table, the first unreserved one is taken until none is left', as
   const { chain } = await createReservedChain({ tableCount: 2 });
   assert.equal((await createReservation(chain, { tableId: null })).tableLabel, 'T2');
   await assertRefused(createReservation(chain, { tableId: null }), 'NO_TABLE_AVAILABLE');
+});
+
+test('without a table, one that is free now is taken before one in use', async () => {
+  const chain = await createTestChain({ tableCount: 2 });
+  await openTable(chain);
+  assert.equal((await createReservation(chain, { tableId: null })).tableLabel, 'T2');
+});
+
+test('without a table, one in use is taken when no other is left', async () => {
+  const chain = await createTestChain({ tableCount: 1 });
+  await openTable(chain);
+  assert.equal((await createReservation(chain, { tableId: null })).tableLabel, 'T1');
 });
 
 test("a member's reservation takes their name and phone number", async () => {

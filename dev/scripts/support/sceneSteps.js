@@ -1,3 +1,5 @@
+import { createSampleChain } from '../../server/createSampleChain.js';
+
 // The last match is used, because a sheet comes after the screen behind it.
 
 /** Presses the button whose name contains `name`, or with `{ exact: true }` equals it. */
@@ -21,4 +23,9 @@ export function pressButtons(...names) {
 
 export function pressButtonsContaining(...names) {
   return createPressStep(names);
+}
+
+/** A scene's `login`: the manager of a new chain with nothing in it. */
+export async function loginToEmptyChain({ services }) {
+  return (await createSampleChain(services, { tableCount: 0 })).accounts.manager.email;
 }

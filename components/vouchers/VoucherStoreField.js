@@ -3,7 +3,7 @@ import { useStaff } from '../../providers/StaffContext';
 import { SelectField } from '../form/SelectField';
 
 /** The form's `storeId`. A user with one store has nothing to choose. */
-export function StoreField() {
+export function VoucherStoreField() {
   const { t } = useTranslation();
   const { stores } = useStaff();
   if (stores.length === 1) return null;
