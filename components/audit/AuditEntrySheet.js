@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { getBillRoute } from '../../lib/checkout/billLabels';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -9,6 +10,12 @@ import { ValueRow } from '../ui/ValueRow';
 export function AuditEntrySheet({ entry: { sessionId, storeId, input }, description, onClose }) {
   const { t } = useTranslation();
   const { action, userName, storeName, time, facts } = description;
+
+  const links = [
+    sessionId && { name: 'openBill', icon: 'file-text', route: getBillRoute({ id: sessionId, storeId }) },
+    input.memberId && { name: 'openMember', icon: 'user', route: `/member/${input.memberId}` },
+    input.userId && { name: 'openStaff', icon: 'user', route: `/staff/${input.userId}` },
+  ].filter(Boolean);
 
   function openRoute(route) {
     onClose();
@@ -24,30 +31,15 @@ export function AuditEntrySheet({ entry: { sessionId, storeId, input }, descript
           <ValueRow key={field} label={t(`audit.fields.${field}`)} value={text} />
         ))}
       </Card>
-      {sessionId && (
+      {links.map(({ name, icon, route }) => (
         <Button
+          key={name}
           variant="secondary"
-          icon="file-text"
-          label={t('audit.openBill')}
-          onPress={() => openRoute({ pathname: `/bill/${sessionId}`, params: { storeId } })}
+          icon={icon}
+          label={t(`audit.${name}`)}
+          onPress={() => openRoute(route)}
         />
-      )}
-      {input.memberId && (
-        <Button
-          variant="secondary"
-          icon="user"
-          label={t('audit.openMember')}
-          onPress={() => openRoute(`/member/${input.memberId}`)}
-        />
-      )}
-      {input.userId && (
-        <Button
-          variant="secondary"
-          icon="user"
-          label={t('audit.openStaff')}
-          onPress={() => openRoute(`/staff/${input.userId}`)}
-        />
-      )}
+      ))}
     </Sheet>
   );
 }

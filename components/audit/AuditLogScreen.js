@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAuditText } from '../../hooks/audit/useAuditText';
 import { useFormat } from '../../hooks/useFormat';
-import { usePagedServerQuery, useServerQuery } from '../../hooks/useServerQuery';
+import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Avatar } from '../ui/Avatar';
@@ -10,29 +10,25 @@ import { ListRow } from '../ui/ListRow';
 import { ResourceList } from '../ui/ResourceList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Text } from '../ui/Text';
 import { AuditEntrySheet } from './AuditEntrySheet';
 import { FilterChip } from '../ui/FilterChip';
+import { StaffFilterChip } from './StaffFilterChip';
 
 const SUMMARY_FACT_COUNT = 3;
 
-function toOptions(namedItems) {
-  return namedItems.map(({ id, name }) => ({ value: id, label: name }));
-}
-
-function AuditFilters({ filters, staffUsers, onChange }) {
+function AuditFilters({ filters, onChange }) {
   const { t, language } = useFormat();
   const { chainStores } = useStaff();
   const actionOptions = Object.entries(t('commands', { returnObjects: true }))
     .map(([value, label]) => ({ value, label }))
     .sort((left, right) => left.label.localeCompare(right.label, language));
   const chips = [
-    { name: 'userId', icon: 'user', options: toOptions(staffUsers) },
-    { name: 'storeId', icon: 'map-pin', options: toOptions(chainStores) },
+    { name: 'storeId', icon: 'map-pin', options: chainStores.map(({ id, name }) => ({ value: id, label: name })) },
     { name: 'commandName', icon: 'activity', options: actionOptions },
   ];
   return (
     <ChipRow>
+      <StaffFilterChip userId={filters.userId} onChange={(userId) => onChange({ ...filters, userId })} />
       {chips.map(({ name, icon, options }) => (
         <FilterChip
           key={name}
@@ -53,23 +49,18 @@ export function AuditLogScreen({ initialUserId = null }) {
   const { chain } = useStaff();
   const [filters, setFilters] = useState({ userId: initialUserId, storeId: null, commandName: null });
   const [selectedEntry, setSelectedEntry] = useState(null);
-  const staffUsers = useServerQuery('listStaff').data?.items ?? [];
-  const describeEntry = useAuditText(staffUsers);
+
+  const describeEntry = useAuditText();
 
   function renderEntry(entry) {
     const { action, userName, storeName, time, facts } = describeEntry(entry);
     const summary = facts.slice(0, SUMMARY_FACT_COUNT).map(({ field, text }) => (field === 'qty' ? `× ${text}` : text));
-    const byline = joinDetails([userName, storeName]);
+    const byline = joinDetails([time, userName, storeName]);
     return (
       <ListRow
         leading={<Avatar name={userName} />}
         title={action}
         subtitle={[byline, joinDetails([...new Set(summary)])].filter(Boolean).join('\n')}
-        trailing={
-          <Text variant="meta" color="muted">
-            {time}
-          </Text>
-        }
         hasChevron={false}
         onPress={() => setSelectedEntry(entry)}
       />
@@ -78,7 +69,7 @@ export function AuditLogScreen({ initialUserId = null }) {
 
   return (
     <Screen scroll={false} header={<ScreenHeader title={t('audit.title')} subtitle={chain.name} />}>
-      <AuditFilters filters={filters} staffUsers={staffUsers} onChange={setFilters} />
+      <AuditFilters filters={filters} onChange={setFilters} />
       <ResourceList
         resource={usePagedServerQuery('listAuditEntries', filters)}
         empty={{ icon: 'list', tone: 'neutral', title: t('audit.empty'), message: t('audit.emptyHint') }}

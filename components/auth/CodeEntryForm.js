@@ -11,11 +11,13 @@ import { useSignInApi } from '../../hooks/accounts/useSignInApi';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../lib/design/tokens';
 import { FormBody } from '../form/FormBody';
 import { TextField } from '../form/TextField';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
+import { Text } from '../ui/Text';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 
@@ -31,13 +33,11 @@ function ResendButton({ identifier }) {
     showSuccess(t('signIn.codeResent'));
   }
 
+  if (secondsLeft === 0) return <Button variant="link" label={t('signIn.resend')} onPress={handleResend} />;
   return (
-    <Button
-      variant="link"
-      label={secondsLeft > 0 ? t('signIn.resendIn', { secondsLeft }) : t('signIn.resend')}
-      disabled={secondsLeft > 0}
-      onPress={handleResend}
-    />
+    <Text color="muted" align="center" style={{ paddingVertical: spacing.sm }}>
+      {t('signIn.resendIn', { secondsLeft })}
+    </Text>
   );
 }
 

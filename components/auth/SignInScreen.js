@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passwordSignInSchema } from '../../domain/accounts/schemas.js';
 import { useDeviceCountry } from '../../hooks/accounts/useDeviceCountry';
@@ -20,12 +20,17 @@ const METHODS = ['password', 'code'];
 
 function PasswordSignInForm({ form }) {
   const { t } = useTranslation();
+  const passwordRef = useRef(null);
   const { identifier } = form.values;
   return (
     <Column gap="md">
       <FormBody form={form}>
-        <IdentifierField />
-        <PasswordField name="password" label={t('signIn.password')} autoComplete="current-password" />
+        <IdentifierField
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordRef.current.focus()}
+        />
+        <PasswordField ref={passwordRef} name="password" label={t('signIn.password')} autoComplete="current-password" />
       </FormBody>
       <Column gap="xxs">
         <SubmitButton form={form} label={t('signIn.submit')} />

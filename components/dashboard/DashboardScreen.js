@@ -5,6 +5,7 @@ import { useDashboard } from '../../hooks/reports/useDashboard';
 import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { getPeriodLabels } from '../../lib/reports/periodLabels';
 import { getReportRoute } from '../../lib/reports/reportRoutes';
 import { UnclosedDayBanner } from '../closing/UnclosedDayBanner';
@@ -37,7 +38,7 @@ export function DashboardScreen() {
     return (
       <>
         <RevenueCard
-          title={period.preset === 'custom' ? `${revenueTitle} · ${label}` : revenueTitle}
+          title={joinDetails([revenueTitle, period.preset === 'custom' && label])}
           revenueCents={dashboard.figures.revenueCents}
           changePct={dashboard.comparison.changePct}
           comparisonText={comparisonText}
@@ -55,8 +56,12 @@ export function DashboardScreen() {
 
   return (
     <Screen isTab header={<TabHeader title={t('tabs.dashboard')} allowsAllStores />} onRefresh={resource.retry}>
-      <SetupChecklist />
-      {scope.stores.length === 1 && <UnclosedDayBanner />}
+      {scope.stores.length === 1 && (
+        <>
+          <SetupChecklist />
+          <UnclosedDayBanner />
+        </>
+      )}
       <PeriodChips presets={LIVE_PRESETS} period={period} onChange={setPeriod} />
       <ResourceView resource={resource} showsAge={false}>
         {renderDashboard}

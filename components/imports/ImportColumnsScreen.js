@@ -49,7 +49,7 @@ export function ImportColumnsScreen({ upload, onEncodingChange, onClose }) {
       detail: examples[index],
     })),
   ];
-  const subtitle = `${fileName} · ${t('imports.rowCount', { count: rowCount })}`;
+  const subtitle = joinDetails([fileName, t('imports.rowCount', { count: rowCount })]);
   return (
     <Screen
       maxWidth={sizes.formWidth}

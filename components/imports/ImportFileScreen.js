@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/imports/importKinds.js';
 import { queryStartedImports } from '../../domain/queries/imports.js';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { sizes } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { KIND_ICONS } from '../../lib/imports/importDisplay';
 import { pickImportFile } from '../../lib/imports/pickImportFile';
 import { useStaff } from '../../providers/StaffContext';
@@ -18,6 +18,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ImportKindCard } from './ImportKindCard';
+import { UnfinishedImportBanners } from './UnfinishedImportBanners';
 
 function ImportRow({ importJob }) {
   const { t, formatDateTime } = useFormat();
@@ -27,7 +28,7 @@ function ImportRow({ importJob }) {
       icon={KIND_ICONS[kind]}
       tone="neutral"
       title={fileName}
-      subtitle={`${formatDateTime(createdAt)} · ${t('imports.rowCount', { count: rowCount })}`}
+      subtitle={joinDetails([formatDateTime(createdAt), t('imports.rowCount', { count: rowCount })])}
       trailing={status === 'running' && <Badge label={t('imports.unfinished')} tone="warning" />}
       onPress={() => router.push(`/imports/${id}`)}
     />
@@ -35,7 +36,7 @@ function ImportRow({ importJob }) {
 }
 
 export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
-  const { t, formatError, formatCount } = useFormat();
+  const { t, formatError } = useFormat();
   const { store, user } = useStaff();
   const earlierImports = usePagedCollection(queryStartedImports({ userId: user.id, storeId: store.id, kind }));
   const [errorMessage, setErrorMessage] = useState(null);
@@ -50,7 +51,6 @@ export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
     }
   }
 
-  const limitsText = t('imports.limits', { megabytes: MAX_FILE_MEGABYTES, rows: formatCount(MAX_ROW_COUNT) });
   return (
     <Screen
       scroll={false}
@@ -70,7 +70,8 @@ export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
         resource={earlierImports}
         header={
           <>
-            <ImportKindCard kind={kind} limitsText={limitsText} />
+            <UnfinishedImportBanners />
+            <ImportKindCard kind={kind} />
             <SectionHeader title={t('imports.earlier')} />
           </>
         }

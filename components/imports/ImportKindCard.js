@@ -1,16 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import { IMPORT_KINDS } from '../../domain/imports/importKinds.js';
+import { IMPORT_KINDS, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/imports/importKinds.js';
+import { useFormat } from '../../hooks/useFormat';
+import { buildTemplateFile } from '../../lib/imports/buildTemplateFile';
 import { KIND_ICONS } from '../../lib/imports/importDisplay';
+import { useServices } from '../../providers/ServicesProvider';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-/** Says what a kind of import does and which columns it reads. */
-export function ImportKindCard({ kind, limitsText }) {
-  const { t } = useTranslation();
+/** Says what a kind of import does and which columns it reads, and offers an empty file with them. */
+export function ImportKindCard({ kind }) {
+  const { t, formatCount } = useFormat();
+  const { documentService } = useServices();
   return (
     <Card gap="sm">
       <Row gap="sm">
@@ -18,7 +22,7 @@ export function ImportKindCard({ kind, limitsText }) {
         <Column gap="none" fill>
           <Text variant="section">{t(`imports.kinds.${kind}.title`)}</Text>
           <Text variant="meta" color="muted">
-            {limitsText}
+            {t('imports.limits', { megabytes: MAX_FILE_MEGABYTES, rows: formatCount(MAX_ROW_COUNT) })}
           </Text>
         </Column>
       </Row>
@@ -36,6 +40,12 @@ export function ImportKindCard({ kind, limitsText }) {
           />
         ))}
       </Row>
+      <Button
+        variant="link"
+        icon="download"
+        label={t('imports.template')}
+        onPress={() => documentService.saveFile(buildTemplateFile(t, kind))}
+      />
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export function ForecastCard({ insight, days, historyDays }) {
   return (
     <InsightCard
       insight={insight}
-      title={t('insights.forecast.title', { amount: formatEstimate(totalCents) })}
+      title={t('insights.forecast.title', { amount: formatEstimate(totalCents), date: formatDate(days[0].date) })}
       message={t('insights.forecast.message', { count: historyDays })}
       action={{ label: t('insights.markNoted') }}
     >

@@ -4,6 +4,7 @@ import { FINANCE_KINDS } from '../../domain/insights/finance.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -47,7 +48,10 @@ export function InsightCard({ insight, title, message, action, children }) {
           <Badge tone="info" label={t('insights.advisory')} />
         )}
         <Text variant="meta" color="muted">
-          {t(`insights.${insight.topic}.category`)}
+          {joinDetails([
+            t(`insights.${insight.topic}.category`),
+            !insight.applied && formatInstantDate(insight.createdAt),
+          ])}
         </Text>
       </Row>
       <Column gap="xxs">

@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FINANCE_KINDS } from '../../domain/insights/finance.js';
 import { queryInsights } from '../../domain/queries/insights.js';
+import { getStoreDate } from '../../domain/time.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { sizes } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
+import { StoreSwitchSheet } from '../shell/StoreSwitchSheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
@@ -15,6 +18,7 @@ import { IconButton } from '../ui/IconButton';
 import { ResourceList } from '../ui/ResourceList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
 import { ForecastCard } from './ForecastCard';
 import { InactiveMembersCard } from './InactiveMembersCard';
 import { PerformanceCard } from './PerformanceCard';
@@ -50,10 +54,12 @@ function renderInsight(insight) {
 }
 
 export function InsightsScreen() {
-  const { t } = useFormat();
-  const { store, can } = useStaff();
+  const { t, formatDate } = useFormat();
+  const today = useToday();
+  const { store, stores, can } = useStaff();
   const { showSuccess } = useFeedback();
   const [kind, setKind] = useState('suggestion');
+  const [isSwitchingStore, setIsSwitchingStore] = useState(false);
   const insights = usePagedCollection(queryInsights({ storeId: store.id, kind, dismissed: false }));
   const generateInsights = useCommand('generateInsights', { timeoutMs: GENERATE_TIMEOUT_MS });
   const { icon, settingsRoute } = SECTIONS[kind];
@@ -63,9 +69,33 @@ export function InsightsScreen() {
     showSuccess(t('insights.generated'));
   }
 
+  function renderNotice() {
+    if (kind === 'tax_note') return <Banner tone="warning" message={t('insights.accountantNotice')} />;
+    const [latestInsight] = insights.data ?? [];
+    if (!latestInsight || FINANCE_KINDS.includes(kind)) return null;
+    const generatedDate = getStoreDate(store, latestInsight.createdAt);
+    if (generatedDate >= today)
+      return (
+        <Text variant="meta" color="muted">
+          {t('insights.method')}
+        </Text>
+      );
+    return (
+      <Banner
+        icon="clock"
+        message={t('insights.outdated', { date: formatDate(generatedDate) })}
+        actionLabel={t('insights.update')}
+        onPress={handleGenerate}
+      />
+    );
+  }
+
   const header = (
     <>
-      <ScreenHeader title={t('insights.title')} subtitle={t('insights.subtitle', { store: store.name })}>
+      <ScreenHeader title={t('insights.title')} subtitle={store.name}>
+        {stores.length > 1 && (
+          <IconButton icon="map-pin" label={t('shell.switchStore')} onPress={() => setIsSwitchingStore(true)} />
+        )}
         <IconButton icon="refresh-cw" label={t('insights.regenerate')} onPress={handleGenerate} />
       </ScreenHeader>
       <ChipRow
@@ -93,7 +123,7 @@ export function InsightsScreen() {
         hasCardItems
         resource={insights}
         renderItem={renderInsight}
-        header={kind === 'tax_note' && <Banner tone="warning" message={t('insights.accountantNotice')} />}
+        header={renderNotice()}
         empty={{
           icon,
           title: t(`insights.empty.${kind}`),
@@ -101,6 +131,7 @@ export function InsightsScreen() {
           action: generateAction,
         }}
       />
+      {isSwitchingStore && <StoreSwitchSheet onClose={() => setIsSwitchingStore(false)} />}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
+import { getTakingsCents } from '../../domain/insights/staffPerformance.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { describeStaffActivity, renderPerformanceReport } from '../../lib/insights/performanceReport';
 import { useServices } from '../../providers/ServicesProvider';
 import { useStaff } from '../../providers/StaffContext';
-import { Avatar } from '../ui/Avatar';
+import { BarRow } from '../reports/BarRow';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
-import { ListRow } from '../ui/ListRow';
 import { InsightCard } from './InsightCard';
 
 export function PerformanceCard({ insight, startDate, endDate, staff }) {
@@ -13,18 +14,19 @@ export function PerformanceCard({ insight, startDate, endDate, staff }) {
   const { t, formatCents, formatDateRange } = format;
   const { store } = useStaff();
   const { documentService } = useServices();
+  const largestCents = Math.max(1, ...staff.map(getTakingsCents));
   const title = t('insights.performance.title');
-  const subtitle = `${store.name} · ${formatDateRange({ startDate, endDate })}`;
+  const subtitle = joinDetails([store.name, formatDateRange({ startDate, endDate })]);
   return (
     <InsightCard insight={insight} title={title} message={subtitle} action={{ label: t('insights.markNoted') }}>
       <Column gap="none">
         {staff.map((person) => (
-          <ListRow
+          <BarRow
             key={person.id}
-            leading={<Avatar name={person.name} />}
             title={person.name}
-            subtitle={describeStaffActivity(format, person)}
-            value={formatCents(person.revenueCents + person.coachRevenueCents)}
+            value={formatCents(getTakingsCents(person))}
+            detail={describeStaffActivity(format, person)}
+            fraction={getTakingsCents(person) / largestCents}
           />
         ))}
       </Column>

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { saveSharesSchema } from '../../domain/insights/schemas.js';
+import { compareAmounts, sumAmounts } from '../../domain/money.js';
+import { amountSchema } from '../../domain/schemas.js';
+import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
 import { spacing } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
@@ -9,11 +12,13 @@ import { Column } from '../ui/Column';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { ValueRow } from '../ui/ValueRow';
 import { FinanceSettingsScreen } from './FinanceSettingsScreen';
 
 function SharesField() {
-  const { t } = useTranslation();
+  const { t, formatPercent } = useFormat();
   const { value: shares, error, setValue } = useFormField('shares');
+  const totalPct = sumAmounts(shares.map(({ percent }) => amountSchema.safeParse(percent).data ?? 0));
   return (
     <>
       {shares.map((share, index) => (
@@ -35,6 +40,12 @@ function SharesField() {
           </Column>
         </Row>
       ))}
+      <ValueRow
+        isTotal
+        label={t('common.total')}
+        value={formatPercent(totalPct)}
+        color={compareAmounts(totalPct, 100) === 0 ? 'accent' : 'warning'}
+      />
       <Field hint={t('insights.shares.hint')} error={error} />
       <Button
         variant="secondary"

@@ -1,5 +1,6 @@
 import { toCents } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ComparisonBars } from './ComparisonBars';
 import { InsightCard } from './InsightCard';
 
@@ -19,8 +20,9 @@ export function RevenueSplitCard({ insight, month, netRevenue, parts }) {
       action={{ label: t('insights.revenueSplit.apply'), confirmation }}
     >
       <ComparisonBars
+        total={toCents(netRevenue)}
         bars={parts.map(({ name, percent, amount }) => ({
-          label: `${name} · ${formatPercent(percent)}`,
+          label: joinDetails([name, formatPercent(percent)]),
           value: toCents(amount),
           text: formatMoney(amount),
         }))}

@@ -1,6 +1,7 @@
 import { PAYOUT_DUE_DAYS } from '../../domain/insights/overduePayouts.js';
 import { STAFF_WINDOW_DAYS } from '../../domain/insights/staffAnomalies.js';
 import { SALES_WINDOW_DAYS } from '../../domain/insights/stockouts.js';
+import { ACCESS } from '../../domain/permissions.js';
 import { useFormat } from '../../hooks/useFormat';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ComparisonBars } from './ComparisonBars';
@@ -45,7 +46,7 @@ export function StaffAnomalyCard({
       })}
       action={{
         label: t('insights.reviewActivity'),
-        access: 'owner',
+        access: ACCESS.owner,
         route: { pathname: '/audit-log', params: { userId } },
       }}
     >

@@ -1,4 +1,4 @@
-import { isPositiveAmount, negateAmount } from '../../domain/money.js';
+import { compareAmounts, isPositiveAmount, negateAmount } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
@@ -27,7 +27,8 @@ export function TaxNoteCard({
     rate: formatPercent(ratePct),
     threshold: formatMoney(threshold),
   };
-  const isUnderThreshold = isPositiveAmount(thresholdDistance);
+  const hasTax = isPositiveAmount(estimate);
+  const isUnderThreshold = compareAmounts(thresholdDistance, 0) >= 0;
   const confirmation = {
     title: t('insights.taxNote.confirm', values),
     message: t('insights.recordOnly'),
@@ -36,9 +37,9 @@ export function TaxNoteCard({
   return (
     <InsightCard
       insight={insight}
-      title={t(isFinished ? 'insights.taxNote.title' : 'insights.taxNote.titleSoFar', values)}
+      title={t(`insights.taxNote.${hasTax ? 'title' : 'noTax'}${isFinished ? '' : 'SoFar'}`, values)}
       message={t('insights.taxNote.message', values)}
-      action={isFinished && { label: t('insights.taxNote.apply'), confirmation }}
+      action={isFinished && hasTax && { label: t('insights.taxNote.apply'), confirmation }}
     >
       <Column gap="xxs">
         <ValueRow label={t('insights.taxNote.netRevenue')} value={formatMoney(netRevenue)} />

@@ -6,6 +6,7 @@ import { useClockValue } from '../../hooks/useNow';
 import { useStaff } from '../../providers/StaffContext';
 import { ShiftCard } from '../attendance/ShiftCard';
 import { SignOutButton } from '../auth/SignOutButton';
+import { UnfinishedImportBanners } from '../imports/UnfinishedImportBanners';
 import { StoreSwitchSheet } from '../shell/StoreSwitchSheet';
 import { TabHeader } from '../shell/TabHeader';
 import { PermissionSummary } from '../staff/PermissionSummary';
@@ -56,6 +57,7 @@ export function MeScreen() {
   return (
     <Screen isTab header={<TabHeader eyebrow={t(`me.greetings.${dayPeriod}`)} title={user.name} />}>
       <RoleAndStoreChips />
+      <UnfinishedImportBanners />
       <ShiftCard />
       <MeLinks />
       <MeSettings />

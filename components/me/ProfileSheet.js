@@ -14,7 +14,7 @@ export function ProfileSheet({ onClose }) {
     commandName: 'updateProfile',
     schema: updateProfileSchema,
     initialValues: { name: user.name },
-    successMessage: t('common.saved'),
+
     onClose,
   });
   return (

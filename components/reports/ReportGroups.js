@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DATED_GROUPINGS } from '../../domain/reports/reportGroups.js';
 import { getGroupName } from '../../domain/reports/reportLabels.js';
 import { listGroupFigures, REPORTS } from '../../domain/reports/reportTypes.js';
 import { getMonthRange } from '../../domain/time.js';
@@ -35,7 +36,6 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   const getNarrowing = NARROWING_BY_GROUPING[grouping];
   const handlePress = getNarrowing && ((group) => onNarrow(getNarrowing(group.id)));
   const largestCents = Math.max(1, ...groups.map((group) => Math.abs(group[metric])));
-  const shownGroups = groups.slice(0, shownCount);
 
   function formatName(group) {
     if (grouping === 'day') return format.formatDate(group.id, isSameYear(group.id, today) ? 'medium' : 'long');
@@ -61,7 +61,7 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   const columns = [
     {
       title: t(`reports.groupings.${grouping}`),
-      getValue: (group) => group.name ?? formatName(group),
+      getValue: (group) => (DATED_GROUPINGS.includes(grouping) ? group.id : formatName(group)),
       format: (_, group) => formatName(group),
     },
     ...figureNames.map((name) => ({
@@ -75,9 +75,9 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   return (
     <>
       {isTablet ? (
-        <DataTable columns={columns} rows={shownGroups} onPressRow={handlePress} />
+        <DataTable columns={columns} rows={groups} maxRowCount={shownCount} onPressRow={handlePress} />
       ) : (
-        <RowGroup>{shownGroups.map(renderBar)}</RowGroup>
+        <RowGroup>{groups.slice(0, shownCount).map(renderBar)}</RowGroup>
       )}
       {groups.length > shownCount && (
         <Button

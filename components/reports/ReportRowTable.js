@@ -8,10 +8,11 @@ import { DataTable } from '../ui/DataTable';
 import { EmptyState } from '../ui/EmptyState';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { ResourceView } from '../ui/ResourceView';
+import { Text } from '../ui/Text';
 
 const CONTENT_STYLE = { paddingBottom: spacing.xl, gap: spacing.sm };
 
-/** A report's rows on a wide screen. Sorting orders the rows that are loaded. */
+/** A report's rows on a wide screen. It can be sorted once all of them are loaded. */
 export function ReportRowTable({ type, resource, showsStore, empty, onPressRow }) {
   const { t, formatDate, formatMoney } = useFormat();
 
@@ -42,7 +43,14 @@ export function ReportRowTable({ type, resource, showsStore, empty, onPressRow }
           rows.length === 0 ? (
             <EmptyState {...empty} />
           ) : (
-            <DataTable columns={columns} rows={rows} onPressRow={onPressRow} />
+            <>
+              {resource.hasMore && (
+                <Text variant="meta" color="muted">
+                  {t('reports.sortHint')}
+                </Text>
+              )}
+              <DataTable columns={columns} rows={rows} isSortable={!resource.hasMore} onPressRow={onPressRow} />
+            </>
           )
         }
       </ResourceView>

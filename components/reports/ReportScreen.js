@@ -6,6 +6,7 @@ import { getStoreDate } from '../../domain/time.js';
 import { useStoreScope } from '../../hooks/reports/useStoreScope';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatRange } from '../../lib/reports/periodLabels';
 import { useStaff } from '../../providers/StaffContext';
 import { IconButton } from '../ui/IconButton';
@@ -39,7 +40,7 @@ export function ReportScreen({ type, requestedStoreId, requestedPeriod }) {
   const scope = useStoreScope(storeId);
   const today = useClockValue((now) => getStoreDate(scope.stores[0], now));
   const input = { type, storeIds: scope.stores.map(({ id }) => id), period };
-  const subtitle = `${scope.name} · ${formatRange(format, resolvePeriod(period, today), today)}`;
+  const subtitle = joinDetails([scope.name, formatRange(format, resolvePeriod(period, today), today)]);
   const closeSheet = () => setSheetName(null);
 
   function handleNarrow(narrowing) {

@@ -3,7 +3,7 @@ import { sizes } from '../../lib/design/tokens';
 import { formatHour } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { getCountryName } from '../../lib/setup/regions';
-import { getTimezoneCity } from '../../lib/setup/timezones';
+import { getTimezoneName } from '../../lib/setup/timezones';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -18,10 +18,11 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
 import { ChainSheet } from './ChainSheet';
+import { StoreAddedSheet } from './StoreAddedSheet';
 import { StoreSheet } from './StoreSheet';
 
 function ChainCard() {
-  const { t, language } = useFormat();
+  const { t, language, formatPercent } = useFormat();
   const { chain } = useStaff();
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -32,15 +33,16 @@ function ChainCard() {
       </Row>
       <ValueRow label={t('setup.country')} value={getCountryName(chain.country, language)} />
       <ValueRow label={t('setup.currency')} value={chain.currency} />
-      <ValueRow label={t('business.discountLimitShort')} value={`${chain.discountLimitPct}%`} />
+      <ValueRow label={t('business.discountLimitShort')} value={formatPercent(chain.discountLimitPct)} />
       {isEditing && <ChainSheet onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }
 
 export function BusinessScreen() {
-  const { t } = useFormat();
+  const { t, language } = useFormat();
   const { chainStores } = useStaff();
+  const [addedStore, setAddedStore] = useState(null);
   const [storeSheet, setStoreSheet] = useState(null);
   const stores = [...chainStores].sort(
     (left, right) =>
@@ -64,7 +66,7 @@ export function BusinessScreen() {
             tone={store.active ? 'accent' : 'neutral'}
             title={store.name}
             subtitle={t('business.storeSummary', {
-              timezone: getTimezoneCity(store.timezone),
+              timezone: getTimezoneName(store.timezone, language),
               time: formatHour(store.openHour),
             })}
             trailing={!store.active && <Badge label={t('common.inactive')} />}
@@ -72,7 +74,10 @@ export function BusinessScreen() {
           />
         ))}
       </RowGroup>
-      {storeSheet && <StoreSheet store={storeSheet.store} onClose={() => setStoreSheet(null)} />}
+      {storeSheet && (
+        <StoreSheet store={storeSheet.store} onAdded={setAddedStore} onClose={() => setStoreSheet(null)} />
+      )}
+      {addedStore && <StoreAddedSheet store={addedStore} onClose={() => setAddedStore(null)} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function ChainSheet({ onClose }) {
     commandName: 'updateChain',
     schema: updateChainSchema,
     initialValues: { name, country, currency, discountLimitPct: String(discountLimitPct) },
-    successMessage: t('common.saved'),
+
     onClose,
   });
   return (

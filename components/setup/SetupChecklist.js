@@ -29,6 +29,9 @@ export function SetupChecklist() {
   return (
     <Column gap="xxs">
       <SetupSteps progress={progress} actions={actions} />
+      {!progress.goods && can('stock.manage') && (
+        <Button variant="link" icon="upload" label={t('setup.importFiles')} onPress={() => router.push('/imports')} />
+      )}
       {progress.tables && (
         <Button variant="link" label={t('setup.skip')} onPress={() => skipSetup({ storeId: store.id })} />
       )}

@@ -2,7 +2,7 @@ import { formatHour, listCountryTimezones, MINUTE_MS } from '../../domain/time.j
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
 import { useNow } from '../../hooks/useNow';
-import { getTimezoneCity } from '../../lib/setup/timezones';
+import { getTimezoneName } from '../../lib/setup/timezones';
 import { useStaff } from '../../providers/StaffContext';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
@@ -10,14 +10,14 @@ import { TextField } from '../form/TextField';
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: formatHour(hour) }));
 
 export function StoreFields() {
-  const { t, formatTime } = useFormat();
+  const { t, language, formatTime } = useFormat();
   const { chain } = useStaff();
   const now = useNow(MINUTE_MS);
   const { value: selectedTimezone } = useFormField('timezone');
   const describeTime = (timezone) => t('setup.storeTime', { time: formatTime(now, timezone) });
   const timezoneOptions = [...new Set([selectedTimezone, ...listCountryTimezones(chain.country)])].map((timezone) => ({
     value: timezone,
-    label: getTimezoneCity(timezone),
+    label: getTimezoneName(timezone, language),
     detail: describeTime(timezone),
   }));
   return (

@@ -5,14 +5,15 @@ import { FormSheet } from '../form/FormSheet';
 import { SwitchField } from '../form/SwitchField';
 import { StoreFields } from './StoreFields';
 
-/** Edits `store`, or adds one without it. */
-export function StoreSheet({ store, onClose }) {
+/** Edits `store`, or without it adds one and calls `onAdded({ id, name })`. */
+export function StoreSheet({ store, onAdded, onClose }) {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const form = useStoreForm({
     store,
-    onSuccess() {
-      showSuccess(t(store ? 'common.saved' : 'business.storeAdded'));
+    onSuccess({ storeId }, { name }) {
+      if (store) showSuccess(t('common.saved'));
+      else onAdded({ id: storeId, name });
       onClose();
     },
   });

@@ -12,12 +12,12 @@ export function EditStaffSheet({ staffUser: { id, name, roleId, storeIds }, onCl
     schema: updateStaffSchema,
     input: { userId: id },
     initialValues: { name, roleId, storeIds },
-    successMessage: t('common.saved'),
+
     onClose,
   });
   return (
     <FormSheet form={form} title={name} subtitle={t('staff.appliesAtOnce')} onClose={onClose}>
-      <TextField name="name" label={t('common.name')} autoCapitalize="words" />
+      <TextField name="name" label={t('staff.name')} autoCapitalize="words" />
       <AssignmentFields />
     </FormSheet>
   );

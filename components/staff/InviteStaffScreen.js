@@ -25,7 +25,7 @@ export function InviteStaffScreen() {
   });
   return (
     <FormScreen form={form} title={t('staff.invite')} subtitle={chain.name} submitLabel={t('staff.sendInvitation')}>
-      <TextField name="name" label={t('common.name')} autoCapitalize="words" />
+      <TextField name="name" label={t('staff.name')} autoCapitalize="words" />
       <IdentifierField hint={t('staff.identifierHint')} autoComplete="off" />
       <AssignmentFields />
     </FormScreen>

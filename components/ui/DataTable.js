@@ -16,12 +16,28 @@ function sortRows(rows, column, direction) {
   });
 }
 
+function HeaderCell({ title, isFirst, direction, onPress }) {
+  const Container = onPress ? Touchable : View;
+  const style = { flex: isFirst ? 2 : 1, gap: spacing.xxs, justifyContent: isFirst ? 'flex-start' : 'flex-end' };
+  return (
+    <Container style={[ROW_STYLE, style]} {...(onPress && { onPress, label: title })}>
+      <Text variant="meta" color={direction ? 'text' : 'muted'} align={isFirst ? 'left' : 'right'}>
+        {title}
+      </Text>
+      {direction !== null && <Icon name={direction > 0 ? 'arrow-up' : 'arrow-down'} size="small" />}
+    </Container>
+  );
+}
+
 /**
  * A sortable table for wide layouts. A column is `{ title, getValue, format }`, where `getValue(row)` returns the
- * number or string to sort by and `format(value, row)` its text. The first column names the row.
+ * number or string to sort by and `format(value, row)` its text. The first column names the row. `maxRowCount` applies
+ * after sorting. Pass `isSortable={false}` while `rows` is only part of the data.
  */
-export function DataTable({ columns, rows, onPressRow }) {
+export function DataTable({ columns, rows, isSortable = true, maxRowCount, onPressRow }) {
   const [sort, setSort] = useState({ columnIndex: null, direction: 1 });
+  const sortedColumn = isSortable ? columns[sort.columnIndex] : undefined;
+  const shownRows = sortRows(rows, sortedColumn, sort.direction).slice(0, maxRowCount);
   const RowContainer = onPressRow ? Touchable : View;
 
   function handleSort(columnIndex) {
@@ -32,24 +48,17 @@ export function DataTable({ columns, rows, onPressRow }) {
   return (
     <RowGroup>
       <View style={ROW_STYLE}>
-        {columns.map(({ title }, index) => (
-          <Touchable
-            key={title}
-            label={title}
-            onPress={() => handleSort(index)}
-            style={[
-              ROW_STYLE,
-              { flex: index === 0 ? 2 : 1, gap: spacing.xxs, justifyContent: index === 0 ? 'flex-start' : 'flex-end' },
-            ]}
-          >
-            <Text variant="meta" color={sort.columnIndex === index ? 'text' : 'muted'}>
-              {title}
-            </Text>
-            {sort.columnIndex === index && <Icon name={sort.direction > 0 ? 'arrow-up' : 'arrow-down'} size="small" />}
-          </Touchable>
+        {columns.map((column, index) => (
+          <HeaderCell
+            key={column.title}
+            title={column.title}
+            isFirst={index === 0}
+            direction={column === sortedColumn ? sort.direction : null}
+            onPress={isSortable && (() => handleSort(index))}
+          />
         ))}
       </View>
-      {sortRows(rows, columns[sort.columnIndex], sort.direction).map((row) => (
+      {shownRows.map((row) => (
         <RowContainer key={row.id} style={ROW_STYLE} {...(onPressRow && { onPress: () => onPressRow(row) })}>
           {columns.map(({ title, getValue, format = String }, index) => (
             <Text

@@ -28,6 +28,10 @@ async function createNewOwner({ services }) {
   return createOwnerActor(services, { ...profile, chainId: randomUUID(), email: createEmail() });
 }
 
+async function createOwnerWithoutStore(demo) {
+  return (await createNewOwner(demo)).email;
+}
+
 async function createOwnerWithStore(demo) {
   const owner = await createNewOwner(demo);
   await owner.execute('createStore', { name: 'Riverside', openHour: 6, timezone: 'Asia/Shanghai' });
@@ -67,13 +71,32 @@ export const scenes = [
       await signInByCode(page, demo, 'Phone number or e-mail');
     },
   },
+  { name: 'account-new-hall', route: '/new-hall' },
   { name: 'account-new-chain', route: '/new-hall', prepare: (page, demo) => signInByCode(page, demo, 'E-mail') },
-  { name: 'account-first-store', login: async (demo) => (await createNewOwner(demo)).email },
+  { name: 'account-first-store', login: createOwnerWithoutStore },
   {
     name: 'account-checklist',
     login: createOwnerWithStore,
     route: '/tables',
     prepare: (page) => page.getByText('Invite staff').waitFor(),
+  },
+  { name: 'account-timezones', login: createOwnerWithoutStore, prepare: (page) => pressButton(page, 'Time zone') },
+  {
+    name: 'account-empty-dashboard',
+    login: createOwnerWithStore,
+    route: '/dashboard',
+    prepare: (page) => page.getByText('Invite staff').waitFor(),
+  },
+  {
+    name: 'account-store-added',
+    login: createOwnerWithStore,
+    route: '/business',
+    async prepare(page) {
+      await pressButton(page, 'Add a store');
+      await fillField(page, 'Store name', 'Old Town');
+      await pressButton(page, 'Save');
+      await page.getByText('Old Town is added').waitFor();
+    },
   },
   { name: 'account-store-picker', login: 'areaManager', choosesStore: false },
   { name: 'me-manager', login: 'manager', route: '/me' },
@@ -83,5 +106,5 @@ export const scenes = [
   { name: 'me-profile', login: 'coach', route: '/me', prepare: (page) => pressButton(page, /^Profile/) },
   { name: 'me-password', login: 'coach', route: '/me', prepare: (page) => pressButton(page, /^Password/) },
   { name: 'me-sign-out', login: 'coach', route: '/me', prepare: (page) => pressButton(page, 'Sign out') },
-  { name: 'me-wide', login: 'manager', route: '/me', width: 1280 },
+  { name: 'me-language', login: 'coach', route: '/me', prepare: (page) => pressButton(page, /^Language/) },
 ];

@@ -1,4 +1,4 @@
-import { pressButton } from '../scripts/support/sceneSteps.js';
+import { pressButton, pressButtons, pressButtonsContaining } from '../scripts/support/sceneSteps.js';
 
 async function inviteCashier({ staff, stores }) {
   const invitation = { name: 'Zhao Min', identifier: 'zhao.min@baize.test', roleId: 'cashier' };
@@ -26,13 +26,20 @@ export const scenes = [
     {
       name: 'staff-edit',
       route: '/staff',
-      async prepare(page) {
-        await pressButton(page, /^Sun Hao/);
-        await pressButton(page, 'Edit');
-      },
+      prepare: pressButtonsContaining(/^Sun Hao/, 'Edit'),
     },
     { name: 'staff-wide', route: '/staff', width: 1280, prepare: (page) => pressButton(page, /^Wang Jing/) },
+    { name: 'staff-deactivate', route: '/staff', prepare: pressButtonsContaining(/^Sun Hao/, 'Deactivate') },
+    {
+      name: 'staff-no-results',
+      route: '/staff',
+      async prepare(page) {
+        await page.getByRole('textbox').fill('nobody');
+        await page.getByText('Nothing matches').waitFor();
+      },
+    },
     { name: 'staff-roles', route: '/roles' },
+    { name: 'staff-role-new', route: '/roles/edit' },
     { name: 'staff-role-edit', route: '/roles/edit?roleId=cashier' },
     { name: 'office-business', route: '/business' },
     { name: 'office-chain', route: '/business', prepare: (page) => pressButton(page, 'Edit business details') },
@@ -43,9 +50,11 @@ export const scenes = [
       route: '/audit-log',
       prepare: (page) => page.getByRole('button', { name: /·/ }).first().click(),
     },
+    { name: 'office-audit-staff', route: '/audit-log', prepare: pressButtons('Staff') },
     { name: 'office-audit-empty', route: '/audit-log?userId=nobody' },
+    { name: 'office-export', route: '/data-export' },
     {
-      name: 'office-export',
+      name: 'office-export-running',
       route: '/data-export',
       async prepare(page) {
         await pressButton(page, 'Export');

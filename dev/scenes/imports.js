@@ -37,6 +37,14 @@ async function importMembers(page, memberCount) {
   await pressButton(page, 'Start the import', { exact: true });
 }
 
+async function interruptImport(page) {
+  await page.route('**/baize-executeCommand', (route) =>
+    route.request().postData()?.includes('importNextBatch') ? route.abort() : route.continue(),
+  );
+  await importMembers(page, 450);
+  await page.getByRole('button', { name: 'Carry on', exact: true }).waitFor();
+}
+
 const goods = { login: 'manager', route: '/imports?kind=goods' };
 
 export const scenes = [
@@ -72,12 +80,19 @@ export const scenes = [
     name: 'imports-progress-error',
     login: 'manager',
     route: '/imports?kind=members',
+    prepare: interruptImport,
+  },
+  {
+    name: 'imports-unfinished',
+    ...goods,
     async prepare(page) {
-      await page.route('**/baize-executeCommand', (route) =>
-        route.request().postData()?.includes('importNextBatch') ? route.abort() : route.continue(),
-      );
-      await importMembers(page, 450);
-      await page.getByRole('button', { name: 'Carry on' }).waitFor();
+      await pressButton(page, 'Members', { exact: true });
+      await interruptImport(page);
+      await pressButton(page, 'Back');
+      await page
+        .getByText(/is paused at/)
+        .last()
+        .waitFor();
     },
   },
 ];

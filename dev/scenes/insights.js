@@ -22,6 +22,8 @@ export const scenes = [
     },
   })),
   { name: 'insights-split', ...INSIGHTS, prepare: pressButtons('Split') },
+  { name: 'insights-split-confirm', ...INSIGHTS, prepare: pressButtons('Split', 'Apply split') },
+  { name: 'insights-member-list', ...INSIGHTS, prepare: pressButtons('See members') },
   { name: 'insights-tax', ...INSIGHTS, prepare: pressButtons('Tax') },
   { name: 'insights-staff', ...INSIGHTS, prepare: pressButtons('Staff') },
   { name: 'insights-empty', login: 'areaManager', route: '/insights' },

@@ -1,9 +1,10 @@
-import { buildClaims, buildStaffUser } from '../../domain/staff/staffUser.js';
+import { buildClaims } from '../../domain/staff/staffUser.js';
 import { createChainReader, runChainTransaction } from '../../server/core/chainDocuments.js';
 import { getStaffAccountPath, syncClaims } from '../../server/core/claims.js';
 import { dispatchCommand } from '../../server/core/dispatchCommand.js';
 import { dispatchQuery } from '../../server/core/dispatchQuery.js';
 import { commands, queries } from '../../server/operations.js';
+import { buildStaffUser } from '../../server/staff/buildStaffUser.js';
 import { DEMO_PASSWORD } from '../settings.js';
 
 /** Calls the real dispatchers in process as the account `{ uid, token }`. A refusal throws its DomainError. */

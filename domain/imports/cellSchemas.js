@@ -45,7 +45,8 @@ function parseCount(text) {
 
 function parseUnroundedText(text) {
   if (isScientificNotation(text)) throw createCellError('CODE_ROUNDED', text);
-  return text;
+  // An export that took the digits for a number appends .0, which would otherwise count as one more digit.
+  return text.replace(/^(\d+)\.0+$/, '$1');
 }
 
 function createWordSchema(valuesByWord, reason) {

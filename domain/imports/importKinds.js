@@ -44,7 +44,7 @@ export const IMPORT_KINDS = {
     fields: {
       name: {
         isRequired: true,
-        headers: ['name', 'member name', 'customer name', 'full name', '会员姓名', '姓名', '会员名称'],
+        headers: ['name', 'member name', 'customer name', 'full name', '会员姓名', '姓名', '会员名称', '名称'],
       },
       phone: {
         isRequired: true,
@@ -75,7 +75,7 @@ export const IMPORT_KINDS = {
     fields: {
       code: { isRequired: true, headers: CODE_HEADERS },
       amount: { isRequired: true, headers: [...SETTLE_VALUE_HEADERS, 'net amount', 'amount paid', 'amount', '金额'] },
-      entryType: { headers: ['流水类型', '交易类型', 'transaction type', 'type', '类型'] },
+      entryType: { headers: ['流水类型', '交易类型', 'transaction type', 'type of entry', 'type', '类型'] },
     },
   },
 };

@@ -61,8 +61,10 @@ function createMemberRowSchema(country) {
     });
 }
 
+const codeCellSchema = digitsCellSchema.pipe(voucherCodeSchema);
+
 const voucherRowSchema = z.object({
-  code: voucherCodeSchema,
+  code: codeCellSchema,
   dealName: allowBlank(z.string().max(200)),
   faceValue: allowBlank(amountSchema),
   settleValue: allowBlank(amountSchema),
@@ -71,7 +73,7 @@ const voucherRowSchema = z.object({
 
 /** Some statements mark a reversal by its type alone and leave the amount positive. */
 const statementRowSchema = z
-  .object({ code: voucherCodeSchema, amount: signedAmountCellSchema, entryType: z.string().default('') })
+  .object({ code: codeCellSchema, amount: signedAmountCellSchema, entryType: z.string().default('') })
   .transform(({ code, amount, entryType }) => ({
     code,
     amount: REVERSAL_TYPE.test(entryType) && isPositiveAmount(amount) ? negateAmount(amount) : amount,

@@ -1,10 +1,18 @@
-import { compareAmounts, roundAmount, scaleAmount, sumAmounts, toCents } from '../money.js';
+import {
+  compareAmounts,
+  roundAmount,
+  scaleAmount,
+  subtractAmount,
+  sumAmounts,
+  toCents,
+  ZERO_AMOUNT,
+} from '../money.js';
 import { DAY_MS } from '../time.js';
 
 export const MIN_ABSENCE_DAYS = 21;
 export const MAX_ABSENCE_DAYS = 180;
 
-const MIN_VISIT_COUNT = 5;
+export const MIN_VISIT_COUNT = 5;
 const GAP_MULTIPLE = 3;
 const MIN_MEMBER_COUNT = 3;
 const MAX_MEMBER_COUNT = 30;
@@ -16,14 +24,19 @@ function isInactiveRegular({ visitCount, lastVisitAt, createdAt }, now) {
   return now - lastVisitAt > Math.max(MIN_ABSENCE_DAYS * DAY_MS, GAP_MULTIPLE * usualGapMs);
 }
 
-function describeMember({ id, name, lifetimeSpend, visitCount, lastVisitAt, createdAt }, now) {
+function describeMember(
+  { id, name, lifetimeSpend, openingSpend = ZERO_AMOUNT, visitCount, lastVisitAt, createdAt },
+  now,
+) {
+  // An imported member's opening spend has no visits or dates here.
+  const spend = subtractAmount(lifetimeSpend, openingSpend);
   const activeDays = Math.max(Math.round((lastVisitAt - createdAt) / DAY_MS), 30);
   return {
     id,
     name,
     absentDays: Math.floor((now - lastVisitAt) / DAY_MS),
-    monthlySpend: scaleAmount(lifetimeSpend, 30, activeDays),
-    averageBill: scaleAmount(lifetimeSpend, 1, visitCount),
+    monthlySpend: scaleAmount(spend, 30, activeDays),
+    averageBill: scaleAmount(spend, 1, visitCount),
   };
 }
 

@@ -22,3 +22,13 @@ export function queryBatchesWithIssues({ importId }) {
 export function queryGoodsByNames({ names }) {
   return { path: 'goods', where: [['name', 'in', names]] };
 }
+
+export function queryRunningImports({ userId }) {
+  return {
+    path: 'imports',
+    where: [
+      ['userId', '==', userId],
+      ['status', '==', 'running'],
+    ],
+  };
+}

@@ -15,26 +15,16 @@ export function queryDistributions({ storeId }) {
   return { path: 'distributions', where: [['storeId', '==', storeId]], orderBy: [['month', 'desc']] };
 }
 
-export function queryMembersLastSeenBetween({ storeId, earliestAt, latestAt }) {
+export function queryAbsentRegulars({ storeId, earliestAt, latestAt, minVisitCount }) {
   return {
     path: 'members',
     where: [
       ['storeId', '==', storeId],
       ['lastVisitAt', '>=', earliestAt],
       ['lastVisitAt', '<=', latestAt],
+      ['visitCount', '>=', minVisitCount],
     ],
     orderBy: [['lastVisitAt', 'desc']],
-  };
-}
-
-export function queryVouchersAwaitingPayout({ storeId }) {
-  return {
-    path: 'vouchers',
-    where: [
-      ['storeId', '==', storeId],
-      ['status', '==', 'redeemed'],
-      ['settledAt', '==', null],
-    ],
   };
 }
 

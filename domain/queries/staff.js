@@ -11,10 +11,21 @@ export function queryUsers({ storeId, roleId, email, phone, active }) {
   };
 }
 
+export function queryStaffByName({ searchTerm }) {
+  return {
+    path: 'users',
+    where: [['searchTerms', 'array-contains', searchTerm]],
+    orderBy: [
+      ['active', 'desc'],
+      ['sortName', 'asc'],
+    ],
+  };
+}
+
 export function queryRoles() {
   return { path: 'roles' };
 }
 
-export function queryInvitations() {
-  return { path: 'invitations', orderBy: [['sentAt', 'desc']] };
+export function queryInvitations({ storeId }) {
+  return { path: 'invitations', where: [['storeIds', 'array-contains', storeId]], orderBy: [['sentAt', 'desc']] };
 }

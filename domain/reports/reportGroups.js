@@ -5,7 +5,7 @@ import { listGroupFigures, REPORTS } from './reportTypes.js';
 
 /** The category under which the gift report lists bonus balance, which belongs to no line. */
 export const BONUS_CATEGORY_ID = 'bonus';
-const DATED_GROUPINGS = ['day', 'month'];
+export const DATED_GROUPINGS = ['day', 'month'];
 
 function groupByMonth({ byDay }) {
   return sumCounters(Object.entries(byDay).map(([date, counters]) => ({ [getMonth(date)]: counters })));

@@ -31,7 +31,11 @@ export const updateStaffSchema = z
   .refine(hasWorkplace, STORE_REQUIRED);
 export const userIdSchema = z.object({ userId: idSchema });
 export const updateProfileSchema = z.object({ name: nameSchema });
-export const listStaffSchema = z.object({ storeId: allowBlank(idSchema) });
+export const storeFilterSchema = z.object({ storeId: allowBlank(idSchema) });
+export const listStaffSchema = storeFilterSchema.extend({
+  searchText: z.string().max(254).default(''),
+  cursor: z.tuple([z.boolean(), z.string().max(200), idSchema]).nullish(),
+});
 
 /** A null `name` keeps the built-in name of a default role. */
 export const saveRoleSchema = z.object({

@@ -9,10 +9,6 @@ export function buildUserAccess({ role, storeIds }) {
   return { roleId: role.id, permissions: role.permissions, allStores, storeIds: allStores ? [] : storeIds };
 }
 
-export function buildStaffUser({ name, email = null, phone = null, role, storeIds, createdAt }) {
-  return { name, email, phone, ...buildUserAccess({ role, storeIds }), active: true, claimsVersion: 1, createdAt };
-}
-
 export function buildClaims(chainId, { roleId, storeIds, permissions, allStores, claimsVersion }) {
   const claims = { chainId, roleId, storeIds, permissions, allStores, claimsVersion };
   // Ids and permissions are ASCII, so the character count equals the byte count.

@@ -4,14 +4,12 @@ import { useStaff } from '../../providers/StaffContext';
 import { useAssignmentText } from '../staff/useAssignmentText';
 import { useFormat } from '../useFormat';
 
-/** Returns a function that puts an audit entry into words. `staffUsers` supplies the names of user ids. */
-export function useAuditText(staffUsers) {
+/** Returns a function that puts an audit entry into words.  */
+export function useAuditText() {
   const { t, formatMoney, formatDate, formatMonth, formatDateTime } = useFormat();
   const { chainStores } = useStaff();
   const { getRoleName, getStoreNames } = useAssignmentText();
-  const getStaffName = (userId) => staffUsers.find(({ id }) => id === userId)?.name;
   const formatters = {
-    staff: getStaffName,
     text: String,
     money: formatMoney,
     date: (date) => formatDate(date, 'long'),
@@ -25,13 +23,14 @@ export function useAuditText(staffUsers) {
   };
 
   return function describeEntry(entry) {
+    const getStaffName = (userId) => entry.staffNames[userId];
     const store = chainStores.find(({ id }) => id === entry.storeId);
     return {
       action: t([`commands.${entry.commandName}`, 'audit.otherAction']),
       userName: entry.userName ?? getStaffName(entry.userId) ?? t('audit.member'),
       storeName: store?.name,
       time: formatDateTime(entry.at, store?.timezone),
-      facts: listAuditFacts(entry, formatters),
+      facts: listAuditFacts(entry, { ...formatters, staff: getStaffName }),
     };
   };
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { REPORTS } from '../../domain/reports/reportTypes.js';
 import { getBillRoute } from '../../lib/checkout/billLabels';
-import { getMemberRoute } from '../../lib/reports/reportRoutes';
 import { useStaff } from '../../providers/StaffContext';
 
 /** The handler that opens a row's bill or member, or undefined if the user may not see what it opens. */
@@ -10,5 +9,5 @@ export function useRowPress(type) {
   if (REPORTS[type].rowTarget === 'bill') {
     return ({ sessionId, storeId }) => router.push(getBillRoute({ id: sessionId, storeId }));
   }
-  return can('member.view') ? (row) => router.push(getMemberRoute(row)) : undefined;
+  return can('member.view') ? ({ memberId }) => router.push(`/member/${memberId}`) : undefined;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { useRoles } from './useRoles';
 
@@ -13,12 +14,13 @@ export function useAssignmentText() {
     return chainStores
       .filter(({ id }) => storeIds.includes(id))
       .map(({ name }) => name)
+      .sort((left, right) => left.localeCompare(right))
       .join(t('staff.listSeparator'));
   }
 
   return {
     getRoleName,
     getStoreNames,
-    describeAssignment: (assignment) => `${getRoleName(assignment.roleId)} · ${getStoreNames(assignment)}`,
+    describeAssignment: (assignment) => joinDetails([getRoleName(assignment.roleId), getStoreNames(assignment)]),
   };
 }

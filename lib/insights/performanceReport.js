@@ -1,4 +1,5 @@
 import html from 'html-template-tag';
+import { getTakingsCents } from '../../domain/insights/staffPerformance.js';
 import { joinDetails } from '../i18n/joinDetails';
 import { renderPrintDocument } from '../printing/renderPrintDocument';
 
@@ -19,7 +20,7 @@ export function renderPerformanceReport(format, { title, subtitle, staff }) {
   const rows = staff.map(
     (person) => html`<tr>
       <td><b>${person.name}</b><div class="muted">${describeStaffActivity(format, person)}</div></td>
-      <td class="amount">${format.formatCents(person.revenueCents + person.coachRevenueCents)}</td>
+      <td class="amount">${format.formatCents(getTakingsCents(person))}</td>
     </tr>`,
   );
   return renderPrintDocument({

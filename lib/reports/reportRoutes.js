@@ -4,7 +4,3 @@ export const ALL_STORES = 'all';
 export function getReportRoute(type, { storeId, period } = {}) {
   return { pathname: '/reports/[type]', params: { type, ...(storeId && { storeId }), ...period } };
 }
-
-export function getMemberRoute({ memberId }) {
-  return { pathname: '/member/[memberId]', params: { memberId } };
-}

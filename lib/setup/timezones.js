@@ -1,8 +1,11 @@
 import { listCountryTimezones } from '../../domain/time.js';
+// Written by dev/scripts/writeTimezoneNames.js.
+import chineseTimezoneNames from './chineseTimezoneNames.json';
 
-/** 'America/Argentina/Buenos_Aires' becomes 'Buenos Aires'. */
-export function getTimezoneCity(timezone) {
-  return timezone.split('/').at(-1).replaceAll('_', ' ');
+/** In English the city, so that 'America/Argentina/Buenos_Aires' becomes 'Buenos Aires'. */
+export function getTimezoneName(timezone, language) {
+  const cityName = timezone.split('/').at(-1).replaceAll('_', ' ');
+  return language === 'zh' ? (chineseTimezoneNames[timezone] ?? cityName) : cityName;
 }
 
 export function getDefaultTimezone({ country, deviceTimezone }) {

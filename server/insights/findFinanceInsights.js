@@ -42,7 +42,9 @@ export async function findFinanceInsights(context) {
         evidence: buildRevenueSplit({ month, totals, shares }),
       });
     }
-    if (tax) {
+    const taxNoteId = `${store.id}_tax_${month}`;
+    // An applied note never changes, so its month's purchases are not read again.
+    if (tax && !(await documents.get(`distributions/${taxNoteId}`))) {
       const evidence = buildTaxNote({
         month,
         isFinished,
@@ -50,7 +52,7 @@ export async function findFinanceInsights(context) {
         tax,
         purchaseAmount: await loadPurchaseAmount(context, month),
       });
-      insights.push({ id: `${store.id}_tax_${month}`, kind: 'tax_note', topic: 'taxNote', evidence });
+      insights.push({ id: taxNoteId, kind: 'tax_note', topic: 'taxNote', evidence });
     }
     return insights;
   }

@@ -1,13 +1,21 @@
 import { mode } from 'simple-statistics';
 import { forecastDailyRevenue, MIN_HISTORY_DAYS } from '../../domain/insights/forecastDailyRevenue.js';
-import { MAX_ABSENCE_DAYS, MIN_ABSENCE_DAYS, suggestInactiveMembers } from '../../domain/insights/inactiveMembers.js';
+import {
+  MAX_ABSENCE_DAYS,
+  MIN_ABSENCE_DAYS,
+  MIN_VISIT_COUNT,
+  suggestInactiveMembers,
+} from '../../domain/insights/inactiveMembers.js';
 import { addOccupiedMinutes, buildHeatMap, suggestRateWindows } from '../../domain/insights/occupancy.js';
-import { suggestPayoutFollowUps } from '../../domain/insights/overduePayouts.js';
+import { PAYOUT_DUE_DAYS, suggestPayoutFollowUps } from '../../domain/insights/overduePayouts.js';
 import { suggestStaffReviews } from '../../domain/insights/staffAnomalies.js';
 import { SALES_WINDOW_DAYS, suggestReorders } from '../../domain/insights/stockouts.js';
 import { getMonthlySummaryPath } from '../../domain/paths.js';
-import { queryLedgerEntries, queryStoreTables } from '../../domain/queries/core.js';
-import { queryMembersLastSeenBetween, queryVouchersAwaitingPayout } from '../../domain/queries/insights.js';
+import { queryStoreTables } from '../../domain/queries/core.js';
+import { queryAbsentRegulars } from '../../domain/queries/insights.js';
+import { queryReportEntries } from '../../domain/queries/reports.js';
+import { queryReceivableVouchers } from '../../domain/queries/vouchers.js';
+import { getStockLevelPath } from '../../domain/stock/stockLevels.js';
 import { addDays, addMonths, DAY_MS, getMonth, listDates } from '../../domain/time.js';
 
 const FORECAST_DAYS = 7;
@@ -40,8 +48,9 @@ async function scanRecentBills({ documents, store, today }, weekCount) {
   const minutesByHour = [];
   const soldQtyByGoodsId = new Map();
   const salesStartDate = addDays(today, -SALES_WINDOW_DAYS);
-  const spec = queryLedgerEntries({
+  const spec = queryReportEntries({
     storeId: store.id,
+    isSale: true,
     startDate: addDays(today, -7 * weekCount),
     endDate: addDays(today, -1),
   });
@@ -49,9 +58,8 @@ async function scanRecentBills({ documents, store, today }, weekCount) {
     const sign = SIGN_BY_KIND[entry.kind];
     if (!sign) continue;
     if (entry.lines.some(({ kind }) => kind === 'table')) addOccupiedMinutes(minutesByHour, entry, store, sign);
-    for (const { refId, qty } of entry.lines.filter(
-      ({ kind }) => kind === 'goods' && entry.businessDate >= salesStartDate,
-    )) {
+    if (entry.businessDate < salesStartDate) continue;
+    for (const { refId, qty } of entry.lines.filter(({ kind }) => kind === 'goods')) {
       soldQtyByGoodsId.set(refId, (soldQtyByGoodsId.get(refId) ?? 0) + qty);
     }
   }
@@ -72,7 +80,7 @@ async function findRateSuggestions({ documents, store }, minutesByHour, weekCoun
 async function findReorders({ documents, store }, soldQtyByGoodsId) {
   const soldGoods = await documents.getAll([...soldQtyByGoodsId.keys()].map((goodsId) => `goods/${goodsId}`));
   const trackedGoods = soldGoods.filter((goods) => goods?.active && goods.tracksStock);
-  const levels = await documents.getAll(trackedGoods.map(({ id }) => `stockLevels/${store.salesWarehouseId}_${id}`));
+  const levels = await documents.getAll(trackedGoods.map(({ id }) => getStockLevelPath(store.salesWarehouseId, id)));
   return suggestReorders(
     trackedGoods.map(({ id, name, warnLevel }, index) => ({
       goodsId: id,
@@ -100,17 +108,19 @@ async function findHistorySuggestions(context) {
 
 /** Returns `{ topic, evidence }` for each pattern found at `context.store`, in the order in which they are shown. */
 export async function findSuggestions(context, { staff, exceptions }) {
-  const { documents, store, now } = context;
+  const { documents, store, now, today } = context;
   const [historySuggestions, absentMembers, unpaidVouchers] = await Promise.all([
     findHistorySuggestions(context),
     documents.list(
-      queryMembersLastSeenBetween({
+      queryAbsentRegulars({
         storeId: store.id,
+        minVisitCount: MIN_VISIT_COUNT,
         earliestAt: now - MAX_ABSENCE_DAYS * DAY_MS,
         latestAt: now - MIN_ABSENCE_DAYS * DAY_MS,
       }),
     ),
-    documents.list(queryVouchersAwaitingPayout({ storeId: store.id })),
+
+    documents.list(queryReceivableVouchers({ storeId: store.id, endDate: addDays(today, -PAYOUT_DUE_DAYS) })),
   ]);
   return [
     ...historySuggestions,

@@ -1,4 +1,5 @@
 import { STAFF_WINDOW_DAYS } from '../../domain/insights/staffAnomalies.js';
+import { getTakingsCents } from '../../domain/insights/staffPerformance.js';
 import { sumCounters } from '../../domain/ledger/counters.js';
 import { getDailySummaryPath } from '../../domain/paths.js';
 import { hasAccess } from '../../domain/permissions.js';
@@ -35,8 +36,6 @@ export async function loadStaffActivity({ documents, store, today }) {
   return {
     range,
     exceptions,
-    staff: staff.sort(
-      (left, right) => right.revenueCents + right.coachRevenueCents - left.revenueCents - left.coachRevenueCents,
-    ),
+    staff: staff.sort((left, right) => getTakingsCents(right) - getTakingsCents(left)),
   };
 }

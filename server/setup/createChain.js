@@ -1,8 +1,8 @@
 import { DomainError } from '../../domain/errors.js';
 import { ACCESS, DEFAULT_ROLE_PERMISSIONS, OWNER_ROLE_ID } from '../../domain/permissions.js';
 import { createChainSchema } from '../../domain/setup/schemas.js';
-import { buildStaffUser } from '../../domain/staff/staffUser.js';
 import { getStaffAccountPath, syncClaims } from '../core/claims.js';
+import { buildStaffUser } from '../staff/buildStaffUser.js';
 
 const DEFAULT_DISCOUNT_LIMIT_PCT = 10;
 

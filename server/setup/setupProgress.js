@@ -5,7 +5,9 @@ import { storeIdSchema } from '../../domain/schemas.js';
 async function handleGetSetupProgress({ documents }, { storeId }) {
   const hasMatch = async (spec) => (await documents.list({ ...spec, limit: 1 })).length > 0;
   const [hasTables, hasGoods, hasStaff, hasInvitations] = await Promise.all(
-    [queryStoreTables({ storeId }), { path: 'goods' }, queryUsers({ storeId }), queryInvitations()].map(hasMatch),
+    [queryStoreTables({ storeId }), { path: 'goods' }, queryUsers({ storeId }), queryInvitations({ storeId })].map(
+      hasMatch,
+    ),
   );
   return { store: true, tables: hasTables, goods: hasGoods, staff: hasStaff || hasInvitations };
 }

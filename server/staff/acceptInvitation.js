@@ -1,10 +1,10 @@
 import { toContactFields } from '../../domain/accounts/identifier.js';
 import { isInvitationValid } from '../../domain/staff/staffRules.js';
-import { buildStaffUser } from '../../domain/staff/staffUser.js';
 import { discardCredentials } from '../accounts/authAccounts.js';
 import { hashKey } from '../accounts/hashKey.js';
 import { createChainReader, runChainTransaction } from '../core/chainDocuments.js';
 import { getStaffAccountPath } from '../core/claims.js';
+import { buildStaffUser } from './buildStaffUser.js';
 import { getInvitationLookupPath } from './invitationPaths.js';
 
 /** An account works for one chain at a time, and one that this chain deactivated is reactivated rather than invited. */

@@ -1,7 +1,7 @@
 import { isEmail } from '../../domain/accounts/identifier.js';
 import { DomainError } from '../../domain/errors.js';
 import { queryInvitations, queryUsers } from '../../domain/queries/staff.js';
-import { invitationIdSchema, inviteStaffSchema, listStaffSchema } from '../../domain/staff/schemas.js';
+import { invitationIdSchema, inviteStaffSchema, storeFilterSchema } from '../../domain/staff/schemas.js';
 import { coversAccess, INVITATION_LIFETIME_DAYS, isInvitationValid } from '../../domain/staff/staffRules.js';
 import { DAY_MS } from '../../domain/time.js';
 import { hashKey } from '../accounts/hashKey.js';
@@ -67,7 +67,7 @@ async function handleCancelInvitation({ documents, user, auditDetails }, { invit
 }
 
 async function handleListInvitations({ documents, user, now }, { storeId }) {
-  const invitations = (await documents.list({ ...queryInvitations(), limit: MAX_LISTED_INVITATIONS })).filter(
+  const invitations = (await documents.list({ ...queryInvitations({}), limit: MAX_LISTED_INVITATIONS })).filter(
     (invitation) =>
       coversAccess(user, invitation) && (!storeId || invitation.allStores || invitation.storeIds.includes(storeId)),
   );
@@ -90,4 +90,4 @@ export const inviteStaff = {
   complete: addDeliveryStatus,
 };
 export const cancelInvitation = { access: 'staff.manage', schema: invitationIdSchema, handler: handleCancelInvitation };
-export const listInvitations = { access: 'staff.manage', schema: listStaffSchema, handler: handleListInvitations };
+export const listInvitations = { access: 'staff.manage', schema: storeFilterSchema, handler: handleListInvitations };

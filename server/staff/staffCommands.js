@@ -4,6 +4,7 @@ import { queryStores } from '../../domain/queries/core.js';
 import { queryUsers } from '../../domain/queries/staff.js';
 import { updateProfileSchema, updateStaffSchema, userIdSchema } from '../../domain/staff/schemas.js';
 import { getStaffAccountPath } from '../core/claims.js';
+import { buildNameFields } from './buildStaffUser.js';
 import { assertCoversAccess, loadGrantedAccess, refreshChangedClaims, writeAccessChange } from './staffAccess.js';
 
 async function loadManagedUser({ documents, user, auditDetails }, userId) {
@@ -31,7 +32,7 @@ async function handleUpdateStaff(context, { userId, name, roleId, storeIds }) {
   const staffUser = await loadManagedUser(context, userId);
   const access = await loadGrantedAccess(context, { roleId, storeIds });
   if (roleId !== OWNER_ROLE_ID) await assertNotLastOwner(context, staffUser);
-  writeAccessChange(context, staffUser, { name, ...access });
+  writeAccessChange(context, staffUser, { ...buildNameFields({ ...staffUser, name }), ...access });
   const coachStoreIds = access.allStores ? (await context.documents.list(queryStores())).map(({ id }) => id) : storeIds;
   await updateCoach(context, userId, () => ({ name, storeIds: coachStoreIds }));
   return { userIds: [userId] };
@@ -57,7 +58,7 @@ async function handleReactivateStaff(context, { userId }) {
 }
 
 async function handleUpdateProfile(context, { name }) {
-  context.documents.update(`users/${context.user.id}`, { name });
+  context.documents.update(`users/${context.user.id}`, buildNameFields({ ...context.user, name }));
   await updateCoach(context, context.user.id, () => ({ name }));
 }
 

@@ -1,7 +1,7 @@
 import { DomainError } from '../../domain/errors.js';
 import { listStaffSchema, userIdSchema } from '../../domain/staff/schemas.js';
 import { sharesStore } from '../../domain/staff/staffRules.js';
-import { listVisibleStaff } from './listVisibleStaff.js';
+import { listStaffPage } from './listStaffPage.js';
 
 const STAFF_READ_ACCESS = ['staff.manage', 'payroll.manage'];
 
@@ -12,9 +12,5 @@ async function handleGetStaffMember({ documents, user }, { userId }) {
   return staffUser;
 }
 
-export const listStaff = {
-  access: STAFF_READ_ACCESS,
-  schema: listStaffSchema,
-  handler: async (context, input) => ({ items: await listVisibleStaff(context, input) }),
-};
+export const listStaff = { access: STAFF_READ_ACCESS, schema: listStaffSchema, handler: listStaffPage };
 export const getStaffMember = { access: STAFF_READ_ACCESS, schema: userIdSchema, handler: handleGetStaffMember };

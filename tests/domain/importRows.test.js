@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { test } from 'node:test';
 import { countCellSchema, signedAmountCellSchema } from '../../domain/imports/cellSchemas.js';
 import { buildEntries } from '../../domain/imports/entries.js';
+import { IMPORT_KINDS } from '../../domain/imports/importKinds.js';
 import { matchColumns } from '../../domain/imports/matchColumns.js';
 import { validateInput } from '../../domain/schemas.js';
 
@@ -32,6 +34,18 @@ test('a count may have zero decimals or spaces between its thousands', () => {
 
 test('a count whose mark could mean thousands or decimals is refused', () => {
   for (const text of ['1,200', '48.000']) assert.equal(readCell(countCellSchema, text), 'COUNT_AMBIGUOUS');
+});
+
+test('digits that an export wrote as a number with .0 gain no digit', () => {
+  const [member] = readRows('members', [
+    ['Name', 'Phone'],
+    ['Chen Yu', '13800000001.0'],
+  ]);
+  const [payout] = readRows('statement', [
+    ['Code', 'Amount'],
+    ['880012345678.0', '55.71'],
+  ]);
+  assert.deepEqual([member.phone, payout.code], ['+8613800000001', '880012345678']);
 });
 
 test('a fractional count is refused', () => {
@@ -120,3 +134,17 @@ test('a statement code with one unreadable row is refused as a whole', () => {
   ];
   assert.deepEqual(readRows('statement', rows), ['RELATED_ROW_REFUSED', 'INVALID_AMOUNT']);
 });
+
+for (const language of ['en', 'zh']) {
+  test(`every column title of the empty files is recognised in ${language}`, () => {
+    const titles = JSON.parse(fs.readFileSync(`lib/i18n/locales/${language}/imports.json`, 'utf8')).imports.fields;
+    for (const [kind, { fields }] of Object.entries(IMPORT_KINDS)) {
+      const headers = Object.keys(fields).map((field) => titles[field]);
+      assert.deepEqual(
+        Object.values(matchColumns({ kind, headers, storeName: 'Riverside' })),
+        [...headers.keys()],
+        kind,
+      );
+    }
+  });
+}

@@ -6,6 +6,7 @@ import { addOccupiedMinutes, buildHeatMap, suggestRateWindows } from '../../doma
 import { suggestPayoutFollowUps } from '../../domain/insights/overduePayouts.js';
 import { suggestStaffReviews } from '../../domain/insights/staffAnomalies.js';
 import { suggestReorders } from '../../domain/insights/stockouts.js';
+import { sumAmounts } from '../../domain/money.js';
 import { DAY_MS, HOUR_MS, WEEKDAYS } from '../../domain/time.js';
 
 const NOW = Date.parse('2027-01-11T10:00:00+08:00');
@@ -73,6 +74,15 @@ function createRegulars({ gapDays, absentDays }) {
 test('weekly regulars who have been away two months get a coupon', () => {
   const [{ evidence }] = suggestInactiveMembers(createRegulars({ gapDays: 7, absentDays: 60 }), NOW);
   assert.deepEqual([evidence.members.length, evidence.couponAmount], [3, '20.00']);
+});
+
+test('the spend that an import brought along does not raise the coupon', () => {
+  const importedRegulars = createRegulars({ gapDays: 7, absentDays: 60 }).map((member) => ({
+    ...member,
+    openingSpend: '9000.00',
+    lifetimeSpend: sumAmounts([member.lifetimeSpend, '9000.00']),
+  }));
+  assert.equal(suggestInactiveMembers(importedRegulars, NOW)[0].evidence.couponAmount, '20.00');
 });
 
 test('monthly visitors who have been away two months are not inactive', () => {

@@ -4,7 +4,8 @@ import { after, before, test } from 'node:test';
 import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { DEFAULT_ROLE_PERMISSIONS } from '../../domain/permissions.js';
-import { buildClaims, buildStaffUser } from '../../domain/staff/staffUser.js';
+import { buildClaims } from '../../domain/staff/staffUser.js';
+import { buildStaffUser } from '../../server/staff/buildStaffUser.js';
 import { DOCUMENTS, TOP_LEVEL_PATHS } from './collections.js';
 
 const ROLE_IDS = Object.keys(DEFAULT_ROLE_PERMISSIONS);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { loadStaffActor } from '../../dev/server/createActor.js';
+import { runChainTransaction } from '../../server/core/chainDocuments.js';
+import { buildStaffUser } from '../../server/staff/buildStaffUser.js';
 import { createTestChain, TEST_START_TIME } from '../support/createTestChain.js';
 
 const PERMISSION_DENIED = { reason: 'PERMISSION_DENIED' };
@@ -32,6 +34,53 @@ test('a manager lists only the owners and the staff of their own stores', async 
 test('the list can be narrowed to one store', async () => {
   const chain = await createTestChain();
   assert.deepEqual(await listStaffNames(chain.owner, { storeId: chain.otherStoreId }), ['Xu Lei', 'Zhou Wei']);
+});
+
+test("the chain's list comes in pages", async () => {
+  const chain = await createTestChain();
+  const role = await chain.documents.get('roles/coach');
+  await runChainTransaction(chain.services.firestore, chain.chainId, (documents) => {
+    for (let number = 10; number < 40; number += 1) {
+      documents.create(
+        `users/coach${number}`,
+        buildStaffUser({ name: `Coach ${number}`, role, storeIds: [chain.storeId], createdAt: 0 }),
+      );
+    }
+  });
+  const { items, nextCursor: cursor } = await chain.owner.query('listStaff');
+  assert.equal(items.length, 30);
+  assert.deepEqual(await listStaffNames(chain.owner, { cursor }), [
+    'Li Na',
+    'Lin Feng',
+    'Wang Jing',
+    'Xu Lei',
+    'Zhou Wei',
+  ]);
+});
+
+for (const actorName of ['owner', 'manager']) {
+  test(`the ${actorName} sees Chinese names in pinyin order and deactivated staff last`, async () => {
+    const chain = await createTestChain();
+    await updateStaff(chain, chain.owner, chain.coach, { name: '陈林' });
+    await chain.owner.execute('deactivateStaff', { userId: chain.cashier.id });
+    const names = await listStaffNames(chain[actorName]);
+    assert.deepEqual([names[0], names.at(-1)], ['陈林', 'Li Na']);
+  });
+
+  test(`the ${actorName} finds staff by a changed name and by e-mail address`, async () => {
+    const chain = await createTestChain();
+    await chain.coach.execute('updateProfile', { name: 'Gao Yan' });
+    for (const searchText of ['yan', chain.coach.email]) {
+      assert.deepEqual(await listStaffNames(chain[actorName], { searchText }), ['Gao Yan']);
+    }
+  });
+}
+
+test('the audit log names the staff member whom an action concerned', async () => {
+  const { owner, cashier } = await createTestChain();
+  await owner.execute('deactivateStaff', { userId: cashier.id });
+  const { items } = await owner.query('listAuditEntries', { commandName: 'deactivateStaff' });
+  assert.deepEqual(items[0].staffNames, { [cashier.id]: 'Li Na' });
 });
 
 test("a manager cannot open another store's staff member", async () => {

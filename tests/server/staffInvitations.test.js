@@ -179,3 +179,14 @@ test('someone who left one chain can join another, and the first cannot take the
   assert.equal((await loadStaffActor(chain.services, chain.chainId, userId)).name, 'Chen Yu');
   await assert.rejects(formerEmployer.owner.execute('reactivateStaff', { userId }), { reason: 'ALREADY_STAFF' });
 });
+
+test("an invitation to one store does not finish another store's set-up", async () => {
+  const { chain, inviteStaff } = await setUpChain();
+  const { storeId } = await chain.owner.execute('createStore', {
+    name: 'West Lake',
+    openHour: 6,
+    timezone: 'Asia/Shanghai',
+  });
+  await inviteStaff(chain.owner);
+  assert.equal((await chain.owner.query('getSetupProgress', { storeId })).staff, false);
+});
