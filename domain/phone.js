@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { DomainError } from './errors.js';
 
 /** Returns the E.164 form of `text`. `country` applies when the text has no calling code. */

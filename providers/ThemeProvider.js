@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useEffect, useMemo } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from '../lib/design/colors';
 import { usePreferences } from './PreferencesProvider';
 
@@ -20,6 +20,11 @@ export function ThemeProvider({ children }) {
       colors: { primary: accent, background, card: surface, text, border, notification: badge },
     };
   }, [colors, isDark]);
+
+  // The keyboard and the system's pickers follow the chosen theme too.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <ColorsContext value={colors}>

@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 const TOAST_DURATION_MS = { accent: 2500, danger: 6000 };
 
@@ -10,6 +11,7 @@ export function ToastProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);

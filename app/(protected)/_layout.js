@@ -3,6 +3,8 @@ import { StaffGate } from '../../components/shell/StaffGate';
 import { useChainId } from '../../hooks/useChainId';
 import { useAccount } from '../../providers/AccountProvider';
 
+export { CrashScreen as ErrorBoundary } from '../../components/shell/CrashScreen';
+
 export default function ProtectedLayout() {
   const { account } = useAccount();
   const chainId = useChainId();

@@ -1,21 +1,14 @@
 import { FormikProvider } from 'formik';
-import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
+import { FormError } from './FormError';
 
-/** The first error that no field shows, because the form has no value of that name. */
-function findUnplacedError({ errors, values, submitCount }) {
-  if (submitCount === 0) return null;
-  return Object.entries(errors).find(([name, error]) => !(name in values) && typeof error === 'string')?.[1];
-}
-
-/** Connects the fields in `children` to `form` and shows the error that belongs to none of them. */
-export function FormBody({ form, children }) {
-  const errorMessage = form.status ?? findUnplacedError(form);
+/** Connects the fields in `children` to `form` and, unless `hidesError`, shows the error that belongs to none of them. */
+export function FormBody({ form, hidesError = false, children }) {
   return (
     <FormikProvider value={form}>
       <Column gap="md">
         {children}
-        {errorMessage && <Banner tone="danger" message={errorMessage} />}
+        {!hidesError && <FormError form={form} />}
       </Column>
     </FormikProvider>
   );

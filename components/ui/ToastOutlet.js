@@ -26,7 +26,7 @@ export function ToastOutlet() {
   const { tones } = useColors();
   if (!toast) return null;
   return (
-    <View aria-live="polite" style={[LAYER_STYLE, { top: top + spacing.sm }]}>
+    <View style={[LAYER_STYLE, { top: top + spacing.sm }]}>
       <View style={[TOAST_STYLE, { borderColor: tones[toast.tone].border }]}>
         <Banner tone={toast.tone} message={toast.message} />
       </View>

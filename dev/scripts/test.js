@@ -24,7 +24,7 @@ async function runTests(testPaths, platforms) {
   if (nodePaths.length > 0)
     results.push(await runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...nodePaths]));
   if (jestPaths.length > 0) {
-    const jestArguments = [JEST_CLI, '--forceExit', '--runTestsByPath', ...jestPaths];
+    const jestArguments = [JEST_CLI, '--runTestsByPath', ...jestPaths];
     results.push(
       ...(await Promise.all(platforms.map((platform) => runNode(jestArguments, { env: { TEST_PLATFORM: platform } })))),
     );

@@ -34,6 +34,12 @@ export function createFormatter({ t, language, currency, timezone }) {
     return formatDate(getWallClock({ timestampMs, timezone: zone }).date, style);
   }
 
+  function formatMinutes(minuteCount) {
+    const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
+    if (hours === 0) return t('common.minutes', { minutes });
+    return t(minutes === 0 ? 'common.hours' : 'common.hoursMinutes', { hours, minutes });
+  }
+
   return {
     currencySymbol,
     formatMoney,
@@ -53,11 +59,7 @@ export function createFormatter({ t, language, currency, timezone }) {
     formatInstantDate,
     formatDateTime: (timestampMs, zone) =>
       `${formatInstantDate(timestampMs, 'short', zone)} ${formatTime(timestampMs, zone)}`,
-    formatMinutes: (minuteCount) =>
-      t(minuteCount < 60 ? 'common.minutes' : 'common.hoursMinutes', {
-        hours: Math.floor(minuteCount / 60),
-        minutes: minuteCount % 60,
-      }),
+    formatMinutes,
   };
 }
 

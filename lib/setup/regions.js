@@ -3,7 +3,7 @@ import getCurrencySymbol from 'currency-symbol-map';
 import { getName, registerLocale } from 'i18n-iso-countries/index.js';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import chineseCountries from 'i18n-iso-countries/langs/zh.json';
-import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
 import { joinDetails } from '../i18n/joinDetails.js';
 
 registerLocale(englishCountries);

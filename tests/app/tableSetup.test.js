@@ -26,6 +26,13 @@ test('a label that is in use is explained beside its field', async () => {
   await expectText('There is already a table called T1.');
 });
 
+test('the footer of a form points to an error that may be out of view', async () => {
+  await openTableSetup();
+  await pressButton('Add tables');
+  await pressButton('Save tables');
+  await expectText('Check the fields marked in red.');
+});
+
 test('leaving a changed form asks first', async () => {
   await openTableSetup();
   await pressButton('Add tables');

@@ -25,6 +25,7 @@ for (const [text, reason] of [
   ['wang', 'INVALID_EMAIL'],
   ['a@example.com,b@example.com', 'INVALID_EMAIL'],
   ['12345', 'INVALID_PHONE'],
+  ['138000000010', 'INVALID_PHONE'],
 ]) {
   test(`"${text}" is refused as ${reason}`, () => assert.throws(() => parseIdentifier(text, 'CN'), { reason }));
 }

@@ -2,6 +2,7 @@
 export function createFakeNetwork({ callFunction, setFirestoreOnline }) {
   const listeners = new Set();
   const commandsLosingReply = new Set();
+  const replyPromises = [];
   let isOnline = true;
 
   function createNetworkError() {
@@ -19,10 +20,16 @@ export function createFakeNetwork({ callFunction, setFirestoreOnline }) {
     goOnline: () => setOnline(true),
     /** The server runs the next `commandName`, and the app sees a network failure. */
     loseNextReply: (commandName) => commandsLosingReply.add(commandName),
+    /** Refuses new calls and waits for those in flight, whose timers would otherwise outlive the test. */
+    close() {
+      isOnline = false;
+      return Promise.allSettled(replyPromises);
+    },
     services: {
       async callFunction(name, data) {
         if (!isOnline) throw createNetworkError();
-        const reply = await callFunction(name, data);
+        replyPromises.push(callFunction(name, data));
+        const reply = await replyPromises.at(-1);
         if (commandsLosingReply.delete(data.commandName)) throw createNetworkError();
         return reply;
       },

@@ -30,9 +30,10 @@ export async function renderApp(options = {}) {
     clock = chain?.clock,
     isOnline = true,
     appName = randomUUID(),
+    notificationPresenter = createFakeNotificationPresenter(),
     serviceOverrides,
+    routeOverrides = {},
   } = options;
-  const { notificationPresenter = createFakeNotificationPresenter() } = options;
   const clients = connectToEmulators({ host: '127.0.0.1', ports: EMULATOR_PORTS, appName });
   if (actor) await signInWithEmailAndPassword(clients.auth, actor.email, DEMO_PASSWORD);
 
@@ -51,14 +52,18 @@ export async function renderApp(options = {}) {
     ...serviceOverrides,
   };
 
-  renderRouter('./app', {
-    initialUrl: route,
-    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
-  });
+  renderRouter(
+    { appDir: './app', overrides: routeOverrides },
+    {
+      initialUrl: route,
+      wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+    },
+  );
   jest.useRealTimers();
 
   stopRunningApp = async () => {
     stopRunningApp = null;
+    await network.close();
     await terminate(clients.firestore);
     await deleteApp(clients.auth.app);
   };
