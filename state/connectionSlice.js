@@ -2,24 +2,17 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { offlineSince: null, clockOffsetMs: 0 },
+  initialState: { offlineSince: null },
   reducers: {
-    setNetworkStatus(state, { payload: { isOnline, deviceTime } }) {
-      state.offlineSince = isOnline ? null : (state.offlineSince ?? deviceTime + state.clockOffsetMs);
-    },
-    /** A sample is accurate to `marginMs`, so the offset moves only as far as the sample proves it wrong. */
-    applyClockSample(state, { payload: { offsetMs, marginMs } }) {
-      state.clockOffsetMs = Math.round(
-        Math.min(Math.max(state.clockOffsetMs, offsetMs - marginMs), offsetMs + marginMs),
-      );
+    setNetworkStatus(state, { payload: { isOnline, now } }) {
+      state.offlineSince = isOnline ? null : (state.offlineSince ?? now);
     },
   },
   selectors: {
     selectIsOnline: (state) => state.offlineSince === null,
     selectOfflineSince: (state) => state.offlineSince,
-    selectClockOffset: (state) => state.clockOffsetMs,
   },
 });
 
-export const { setNetworkStatus, applyClockSample } = connectionSlice.actions;
-export const { selectIsOnline, selectOfflineSince, selectClockOffset } = connectionSlice.selectors;
+export const { setNetworkStatus } = connectionSlice.actions;
+export const { selectIsOnline, selectOfflineSince } = connectionSlice.selectors;

@@ -3,26 +3,19 @@ import { AppState } from 'react-native';
 import { createApi } from '../lib/api/createApi';
 import { createCommandLog } from '../lib/sync/createCommandLog';
 import { createCommandQueue } from '../lib/sync/createCommandQueue';
+import { createServerClock } from '../lib/sync/createServerClock';
 import { createSnapshotCache } from '../lib/sync/createSnapshotCache';
 import { createUserStorage } from '../lib/sync/createUserStorage';
 import { recoverInterruptedCommands } from '../lib/sync/submitMoneyCommand';
 import { accountSlice, selectAccountState } from './accountSlice';
-import {
-  applyClockSample,
-  connectionSlice,
-  selectClockOffset,
-  selectIsOnline,
-  setNetworkStatus,
-} from './connectionSlice';
+import { connectionSlice, selectIsOnline, setNetworkStatus } from './connectionSlice';
 import { queueSlice, setCommands } from './queueSlice';
 import { invalidateServerQueries, serverQueries } from './serverQueries';
 
-const PERSISTED_SELECTORS = { account: selectAccountState, clockOffsetMs: selectClockOffset };
-
-function createReduxStore(api, { account, clockOffsetMs = 0 }) {
+function createReduxStore(api, account) {
   return configureStore({
     reducer: combineSlices(accountSlice, connectionSlice, queueSlice, serverQueries),
-    preloadedState: { account, connection: { offlineSince: null, clockOffsetMs } },
+    preloadedState: { account },
     // The development checks walk the whole state on each action, which a long queue makes slow.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: api }, immutableCheck: false, serializableCheck: false }).concat(
@@ -32,14 +25,12 @@ function createReduxStore(api, { account, clockOffsetMs = 0 }) {
   });
 }
 
-function persistSettings(reduxStore, storage) {
-  const savedValues = {};
+function persistAccountState(reduxStore, storage) {
+  let savedAccount = null;
   return reduxStore.subscribe(() => {
-    for (const [key, selectValue] of Object.entries(PERSISTED_SELECTORS)) {
-      const value = selectValue(reduxStore.getState());
-      if (value !== savedValues[key]) storage.save(key, value);
-      savedValues[key] = value;
-    }
+    const account = selectAccountState(reduxStore.getState());
+    if (account !== savedAccount) storage.save('account', account);
+    savedAccount = account;
   });
 }
 
@@ -53,8 +44,15 @@ export async function createUserRuntime(services, userId) {
     storage.settings.loadAll(),
   ]);
 
-  const api = createApi(services, { onClockOffset: (sample) => reduxStore.dispatch(applyClockSample(sample)) });
-  const reduxStore = createReduxStore(api, settings);
+  const serverClock = createServerClock({
+    clock,
+    storedOffsetMs: settings.clockOffsetMs,
+    onOffsetChange: (offsetMs) => storage.settings.save('clockOffsetMs', offsetMs),
+    // If this request fails, any later reply verifies the offset.
+    onJump: () => Promise.allSettled([api.executeQuery('getServerTime')]),
+  });
+  const api = createApi(services, { onClockOffset: serverClock.applySample });
+  const reduxStore = createReduxStore(api, settings.account);
   const isOnline = () => selectIsOnline(reduxStore.getState());
   const commandLog = createCommandLog({
     storage: storage.commands,
@@ -66,6 +64,7 @@ export async function createUserRuntime(services, userId) {
     commandLog,
     api,
     clock,
+    serverClock,
     isOnline,
     runExclusively: storage.commands.runExclusively,
   });
@@ -74,14 +73,14 @@ export async function createUserRuntime(services, userId) {
 
   function handleNetworkChange(isConnected) {
     const hasReconnected = isConnected && !isOnline();
-    reduxStore.dispatch(setNetworkStatus({ isOnline: isConnected, deviceTime: clock.getTime() }));
+    reduxStore.dispatch(setNetworkStatus({ isOnline: isConnected, now: serverClock.getNow() }));
     if (hasReconnected) reduxStore.dispatch(invalidateServerQueries());
     commandQueue.replayCommands();
   }
 
   /** Replays the queue now, on reconnect and on foreground. Returns a function that stops it. */
   function startSync() {
-    const stopPersisting = persistSettings(reduxStore, storage.settings);
+    const stopPersisting = persistAccountState(reduxStore, storage.settings);
     const stopWatchingNetwork = networkService.subscribe(handleNetworkChange);
     const stopWatchingTabs = storage.commands.subscribe(() => commandLog.reload().then(commandQueue.replayCommands));
     const appStateSubscription = AppState.addEventListener(
@@ -105,8 +104,8 @@ export async function createUserRuntime(services, userId) {
     commandQueue,
     snapshotCache: createSnapshotCache(storage.snapshots, storedSnapshots),
     isOnline,
-    /** Server time: the device clock plus the last measured offset. */
-    getNow: () => clock.getTime() + selectClockOffset(reduxStore.getState()),
+    serverClock,
+    getNow: serverClock.getNow,
     startSync,
     clearStorage: storage.clear,
   };

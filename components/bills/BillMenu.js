@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { listPaymentCorrections } from '../../domain/sessions/payments.js';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { getBillTitle } from '../../lib/checkout/billLabels';
@@ -7,7 +8,7 @@ import { useStaff } from '../../providers/StaffContext';
 import { BillHistorySheet } from '../checkout/BillHistorySheet';
 import { IconButton } from '../ui/IconButton';
 import { OptionSheet } from '../ui/OptionSheet';
-import { CorrectPaymentSheet, listCorrections } from './CorrectPaymentSheet';
+import { CorrectPaymentSheet } from './CorrectPaymentSheet';
 import { ReverseSheet } from './ReverseSheet';
 
 const PAPER_WIDTHS_MM = [58, 80];
@@ -56,7 +57,8 @@ export function BillMenu({ session }) {
       tone: 'neutral',
       detail: t('checkout.paperWidth', { width: paperWidthMm }),
     },
-    isCorrectable && listCorrections(receipt).length > 0 && { value: 'correct', icon: 'repeat', tone: 'warning' },
+    isCorrectable &&
+      listPaymentCorrections(receipt).length > 0 && { value: 'correct', icon: 'repeat', tone: 'warning' },
     isCorrectable && { value: 'reverse', icon: 'rotate-ccw', tone: 'danger' },
   ]
     .filter(Boolean)

@@ -3,14 +3,17 @@ import { isUnsettled } from '../../domain/sessions/session.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { useReceiptOutput } from '../../hooks/checkout/useReceiptOutput';
+import { useKeyDown } from '../../hooks/sessions/useKeyDown';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { getBillTitle } from '../../lib/checkout/billLabels';
 import { listDetailRows } from '../../lib/checkout/describeBill';
 import { sizes } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
-import { BillCard, ValueRows } from '../checkout/BillCard';
+import { BillCard } from '../checkout/BillCard';
+import { ValueRows } from '../checkout/ValueRows';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -51,6 +54,11 @@ export function BillScreen({ storeId, sessionId, isNew = false, onBack }) {
     router.dismissTo(can('table.operate') ? '/tables' : '/');
   }
 
+  // With no control focused, Enter finishes a new receipt. A held key does not, or it would hide the change to give.
+  useKeyDown(({ key, repeat, target }) => {
+    if (isNew && receipt && key === 'Enter' && !repeat && target.tagName === 'BODY') handleDone();
+  });
+
   function handleOpenOrder() {
     selectStore(storeId);
     router.push(`/order/${sessionId}`);
@@ -58,7 +66,10 @@ export function BillScreen({ storeId, sessionId, isNew = false, onBack }) {
 
   const subtitle =
     receipt &&
-    `${t('checkout.receiptNumber', { number: receipt.number })} · ${formatDateTime(receipt.settledAt, session.timezone)}`;
+    joinDetails([
+      t('checkout.receiptNumber', { number: receipt.number }),
+      formatDateTime(receipt.settledAt, session.timezone),
+    ]);
   const header = (
     <ScreenHeader
       title={session ? getBillTitle(t, session) : t('checkout.bill')}

@@ -1,26 +1,14 @@
 import { correctPaymentMethodSchema } from '../../domain/checkout/schemas.js';
-import { CORRECTABLE_METHODS } from '../../domain/sessions/payments.js';
+import { listPaymentCorrections } from '../../domain/sessions/payments.js';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useFormat } from '../../hooks/useFormat';
 import { ReasonField } from '../checkout/ReasonField';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
 
-/** Each cash or mobile payment of a receipt, with the method to which it can be corrected. */
-export function listCorrections({ payments }) {
-  return payments
-    .map(({ method, amount }, paymentIndex) => ({
-      paymentIndex,
-      amount,
-      recordedMethod: method,
-      method: CORRECTABLE_METHODS.find((other) => other !== method),
-    }))
-    .filter(({ recordedMethod }) => CORRECTABLE_METHODS.includes(recordedMethod));
-}
-
 export function CorrectPaymentSheet({ session, onClose }) {
   const { t, formatMessage } = useFormat();
-  const corrections = listCorrections(session.receipt);
+  const corrections = listPaymentCorrections(session.receipt);
   const form = useSaveForm({
     commandName: 'correctPaymentMethod',
     movesMoney: true,

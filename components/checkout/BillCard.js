@@ -6,12 +6,9 @@ import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
+import { ValueRows } from './ValueRows';
 
-export function ValueRows({ rows }) {
-  return rows.map(({ label, value }, index) => <ValueRow key={index} label={label} value={value} />);
-}
-
-function LineRow({ label, value, details }) {
+function BillLineRow({ label, value, details }) {
   return (
     <Column gap="none" accessible>
       <Row justify="space-between" align="flex-start" gap="sm">
@@ -37,7 +34,7 @@ export function BillCard({ session, totals }) {
     <Card>
       <Column>
         {listLineRows(format, session, totals).map((row, index) => (
-          <LineRow key={index} {...row} />
+          <BillLineRow key={index} {...row} />
         ))}
         {totals.lines.length > 0 && <Divider />}
       </Column>

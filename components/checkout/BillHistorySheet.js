@@ -22,7 +22,7 @@ function HistoryRow({ event, timezone }) {
       accessible
       leading={<Avatar name={userName} />}
       title={getEventTitle(t, event)}
-      subtitle={[detailText, `${userName} · ${formatDateTime(at, timezone)}`].filter(Boolean).join('\n')}
+      subtitle={[detailText, joinDetails([userName, formatDateTime(at, timezone)])].filter(Boolean).join('\n')}
       value={details.amount && formatMoney(details.amount)}
     />
   );

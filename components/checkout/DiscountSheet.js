@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { calculateRoundingDiscount } from '../../domain/checkout/reductions.js';
 import { applyDiscountSchema } from '../../domain/checkout/schemas.js';
-import { scaleAmount, sumAmounts } from '../../domain/money.js';
+import { isPositiveAmount, scaleAmount, subtractAmount, sumAmounts } from '../../domain/money.js';
 import { useBillCommand } from '../../hooks/checkout/useBillCommand';
 import { useReductionForm } from '../../hooks/checkout/useReductionForm';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -29,6 +30,11 @@ function DiscountForm({ session, onClose }) {
     onClose,
   });
   const undiscountedAmount = sumAmounts([totals.amountDue, totals.discountAmount]);
+  const roundingAmount = calculateRoundingDiscount(undiscountedAmount);
+
+  function handleRoundDown() {
+    form.setValues({ amount: roundingAmount, reason: t('checkout.reasons.roundedDown') });
+  }
 
   async function handleRemove() {
     await removeDiscount();
@@ -47,7 +53,7 @@ function DiscountForm({ session, onClose }) {
     >
       <Column gap="xxs">
         <AmountField name="amount" label={t('checkout.amountOff')} hint={limitText} />
-        <Row wrap>
+        <Row wrap style={{ rowGap: 0 }}>
           {SUGGESTED_PERCENTS.map((percent) => (
             <Chip
               key={percent}
@@ -55,6 +61,14 @@ function DiscountForm({ session, onClose }) {
               onPress={() => form.setFieldValue('amount', scaleAmount(undiscountedAmount, percent, 100))}
             />
           ))}
+          {isPositiveAmount(roundingAmount) && (
+            <Chip
+              label={t('checkout.roundDown', {
+                amount: formatMoney(subtractAmount(undiscountedAmount, roundingAmount)),
+              })}
+              onPress={handleRoundDown}
+            />
+          )}
         </Row>
       </Column>
       <ReasonField suggestions={['regular', 'roundedDown', 'complaint']} />

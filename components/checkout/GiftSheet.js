@@ -3,6 +3,7 @@ import { giftGoodsSchema } from '../../domain/checkout/schemas.js';
 import { useBillCommand } from '../../hooks/checkout/useBillCommand';
 import { useReductionForm } from '../../hooks/checkout/useReductionForm';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -55,7 +56,7 @@ function GiftForm({ session, chargedLines, onClose }) {
   });
   const options = chargedLines.map(({ id, name, unitPrice }) => ({
     value: id,
-    label: `${name} · ${formatMoney(unitPrice)}`,
+    label: joinDetails([name, formatMoney(unitPrice)]),
   }));
   return (
     <FormSheet

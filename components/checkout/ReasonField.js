@@ -11,7 +11,7 @@ export function ReasonField({ suggestions, label }) {
   const { value, setValue } = useFormField('reason');
   return (
     <Column gap="xxs">
-      <TextField name="reason" label={label ?? t('common.reason')} submitsForm />
+      <TextField name="reason" label={label ?? t('common.reason')} maxLength={200} submitsForm />
       <Row wrap style={{ rowGap: 0 }}>
         {suggestions
           .map((key) => t(`checkout.reasons.${key}`))

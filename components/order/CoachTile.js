@@ -15,9 +15,8 @@ export function CoachTile({ coach, session }) {
   return (
     <QuickAddTile
       name={coach.name}
-      priceText={formatRate(coach.rateCentsPerHour)}
+      priceText={coach.isBusy ? t('order.coachBusy') : formatRate(coach.rateCentsPerHour)}
       label={t('order.startCoach', { name: coach.name })}
-      badges={[coach.isBusy && { tone: 'info', label: t('order.coachBusy') }]}
       disabled={coach.isBusy}
       onPress={handlePress}
     />

@@ -17,10 +17,8 @@ export function GoodsTile({ goods, session, stockQty, onPress }) {
       name={goods.name}
       priceText={priceText}
       label={t('order.addGoods', { name: goods.name, price: priceText })}
-      badges={[
-        orderedQty > 0 && { tone: 'accent', label: String(orderedQty) },
-        stockQty !== null && isLowStock(goods, qtyLeft) && stockBadge,
-      ]}
+      qty={orderedQty}
+      badge={stockQty !== null && isLowStock(goods, qtyLeft) ? stockBadge : null}
       onPress={onPress}
     />
   );

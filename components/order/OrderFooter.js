@@ -1,8 +1,8 @@
+import { useWindowDimensions } from 'react-native';
 import { isPaused } from '../../domain/sessions/session.js';
 import { isTimeFinal } from '../../domain/sessions/timerChanges.js';
-import { NEW_SALE_ID } from '../../hooks/sessions/useOrder';
+import { useHoldAction } from '../../hooks/sessions/useHoldAction';
 import { useSessionCommands } from '../../hooks/sessions/useSessionCommands';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { counterSizes } from '../../lib/design/counter';
@@ -11,20 +11,17 @@ import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { ValueRow } from '../ui/ValueRow';
 
-export function OrderFooter({ session, amountDue, onSettle }) {
+export function OrderFooter({ session, totals, onSettle }) {
   const { t, formatMoney } = useFormat();
   const { can } = useStaff();
-  const { showSuccess } = useFeedback();
   const { width, isTablet, isDesktop } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const commands = useSessionCommands();
-  const isNewSale = session.id === NEW_SALE_ID;
-  const hasIcons = isTablet ? isDesktop : width >= counterSizes.compactWidth;
+  const handleHold = useHoldAction(session);
+  const isEmpty = totals.lines.length === 0;
+  const amountText = formatMoney(totals.amountDue);
+  const hasIcons = isTablet ? isDesktop : width >= counterSizes.compactWidth * fontScale;
   const canResume = isPaused(session) && !isTimeFinal(session) && (session.tableId !== null || !session.hasTableTime);
-
-  async function handleHold() {
-    await commands.holdSession(session);
-    showSuccess(t('order.held'));
-  }
 
   function renderAction(name, icon, onPress) {
     return <Button variant="secondary" icon={hasIcons ? icon : null} label={t(`order.${name}`)} onPress={onPress} />;
@@ -34,17 +31,12 @@ export function OrderFooter({ session, amountDue, onSettle }) {
     <>
       {canResume && renderAction('resume', 'play', () => commands.resumeSession(session))}
       {session.tableId && !isPaused(session) && renderAction('pause', 'pause', () => commands.pauseSession(session))}
-      {session.status === 'open' && !isNewSale && renderAction('hold', 'bookmark', handleHold)}
+      {session.status === 'open' && !isEmpty && renderAction('hold', 'bookmark', handleHold)}
       {can('table.settle') ? (
-        <Button
-          flex={1}
-          label={t('order.settle', { amount: formatMoney(amountDue) })}
-          disabled={isNewSale}
-          onPress={onSettle}
-        />
+        <Button flex={1} label={t('order.settle', { amount: amountText })} disabled={isEmpty} onPress={onSettle} />
       ) : (
         <Column fill style={{ justifyContent: 'center' }}>
-          <ValueRow isTotal label={t('common.total')} value={formatMoney(amountDue)} />
+          <ValueRow isTotal label={t('common.total')} value={amountText} />
         </Column>
       )}
     </>

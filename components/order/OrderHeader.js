@@ -20,14 +20,14 @@ export function OrderHeader({ session, isPane }) {
   const isNewSale = session.id === NEW_SALE_ID;
   const guestText = member
     ? joinDetails([member.name, member.tierName, balance && t('order.onCard', { amount: formatMoney(balance) })])
-    : t('tables.walkIn');
+    : t('checkout.walkIn');
   const isHeldSale = !session.hasTableTime && session.status === 'held';
 
   return (
     <>
       <ScreenHeader
         title={formatSessionTitle(t, session)}
-        subtitle={isNewSale ? t('order.newSaleHint') : joinDetails([isHeldSale && t('tables.states.held'), guestText])}
+        subtitle={joinDetails([isHeldSale && t('tables.states.held'), guestText])}
         onBack={isPane ? null : goBack}
       >
         {!isNewSale && (

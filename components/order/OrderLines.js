@@ -16,7 +16,7 @@ import { RemoveLineSheet } from './RemoveLineSheet';
 
 const AMOUNT_STYLE = { minWidth: counterSizes.lineAmountWidth };
 
-function LineRow({ title, subtitle, amount, color, children }) {
+function OrderLineRow({ title, subtitle, amount, color, children }) {
   const { formatMoney } = useFormat();
   const trailing = (
     <Row>
@@ -56,21 +56,21 @@ export function OrderLines({ session, totals, goods, onAddGoods }) {
   function renderGoodsLine(line) {
     const item = !line.giftReason && goods.find(({ id }) => id === line.refId);
     return (
-      <LineRow key={line.id} title={line.name} subtitle={getPriceText(line)} amount={line.amount}>
+      <OrderLineRow key={line.id} title={line.name} subtitle={getPriceText(line)} amount={line.amount}>
         <QuantityStepper
           name={line.name}
           qty={line.qty}
           onDecrease={() => handleDecrease(line)}
           onIncrease={item ? () => onAddGoods(item) : null}
         />
-      </LineRow>
+      </OrderLineRow>
     );
   }
 
   function renderCoachLine(line) {
-    const title = t('order.coachName', { name: line.name });
+    const title = t('checkout.lines.coach', { name: line.name });
     return (
-      <LineRow key={line.id} title={title} subtitle={formatTimeCharge(line)} amount={line.amount}>
+      <OrderLineRow key={line.id} title={title} subtitle={formatTimeCharge(line)} amount={line.amount}>
         {line.endedAt === null && (
           <Chip
             icon="stop-circle"
@@ -79,20 +79,20 @@ export function OrderLines({ session, totals, goods, onAddGoods }) {
             onPress={() => commands.stopCoach(session, line)}
           />
         )}
-      </LineRow>
+      </OrderLineRow>
     );
   }
 
   function renderReduction(title, subtitle, amount) {
     if (!isPositiveAmount(amount)) return null;
-    return <LineRow title={title} subtitle={subtitle} amount={negateAmount(amount)} color="accent" />;
+    return <OrderLineRow title={title} subtitle={subtitle} amount={negateAmount(amount)} color="accent" />;
   }
 
   return (
     <>
       <RowGroup>
         {session.package && (
-          <LineRow
+          <OrderLineRow
             title={session.package.name}
             subtitle={joinDetails([t('order.options.package'), session.package.voucherCode])}
             amount={session.package.price}
@@ -100,7 +100,7 @@ export function OrderLines({ session, totals, goods, onAddGoods }) {
         )}
         {isItemised &&
           rateLines.map((line) => (
-            <LineRow
+            <OrderLineRow
               key={line.rateCentsPerHour}
               title={t('builtInCategories.table')}
               subtitle={formatTimeCharge(line)}
@@ -110,7 +110,7 @@ export function OrderLines({ session, totals, goods, onAddGoods }) {
         {totals.lines.filter(({ kind }) => kind === 'coach').map(renderCoachLine)}
         {totals.lines.filter(({ kind }) => kind === 'goods').map(renderGoodsLine)}
         {renderReduction(t('order.coupon'), session.coupon?.name, totals.couponAmount)}
-        {renderReduction(t('order.discount'), session.discount?.reason, totals.discountAmount)}
+        {renderReduction(t('checkout.discount'), session.discount?.reason, totals.discountAmount)}
       </RowGroup>
       {removedLine && <RemoveLineSheet session={session} line={removedLine} onClose={() => setRemovedLineId(null)} />}
     </>

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterKeyboard } from '../../hooks/sessions/useCounterKeyboard';
-import { NEW_SALE_ID, useOrder } from '../../hooks/sessions/useOrder';
+import { useOrder } from '../../hooks/sessions/useOrder';
+import { useOrderCatalog } from '../../hooks/sessions/useOrderCatalog';
 import { useSessionTotals } from '../../hooks/sessions/useSessionTotals';
 import { sizes } from '../../lib/design/tokens';
+import { goBack } from '../../lib/navigation';
 import { useStaff } from '../../providers/StaffContext';
 import { SyncBanner } from '../sync/SyncBanner';
 import { EmptyState } from '../ui/EmptyState';
@@ -18,11 +20,12 @@ import { OrderHeader } from './OrderHeader';
 function OpenOrder({ session, isPane, onAddGoods }) {
   const { can } = useStaff();
   const totals = useSessionTotals(session);
+  const catalog = useOrderCatalog();
   const searchInputRef = useRef(null);
 
-  const handleSettle = useCallback(() => {
-    if (session.id !== NEW_SALE_ID && can('table.settle')) router.push(`/settle/${session.id}`);
-  }, [session.id, can]);
+  function handleSettle() {
+    if (totals.lines.length > 0 && can('table.settle')) router.push(`/settle/${session.id}`);
+  }
   useCounterKeyboard({ inputRef: searchInputRef, onSettle: handleSettle });
 
   return (
@@ -30,11 +33,12 @@ function OpenOrder({ session, isPane, onAddGoods }) {
       scroll={false}
       maxWidth={sizes.formWidth}
       header={<OrderHeader session={session} isPane={isPane} />}
-      footer={<OrderFooter session={session} amountDue={totals.amountDue} onSettle={handleSettle} />}
+      footer={<OrderFooter session={session} totals={totals} onSettle={handleSettle} />}
     >
       <OrderBody
         session={session}
         totals={totals}
+        catalog={catalog}
         isPane={isPane}
         searchInputRef={searchInputRef}
         onAddGoods={onAddGoods}
@@ -43,11 +47,11 @@ function OpenOrder({ session, isPane, onAddGoods }) {
   );
 }
 
-function ClosedOrder() {
+function ClosedOrder({ isPane }) {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader title={t('order.title')} />}>
-      <SyncBanner />
+    <Screen header={<ScreenHeader title={t('checkout.bill')} onBack={isPane ? null : goBack} />}>
+      {!isPane && <SyncBanner />}
       <EmptyState
         icon="file-text"
         tone="neutral"
@@ -63,9 +67,9 @@ function ClosedOrder() {
 export function OrderScreen({ sessionId, isPane = false, onCreated }) {
   const { t } = useTranslation();
   const { resource, addGoods } = useOrder(sessionId, { onCreated });
-  if (resource.data === null) return <ClosedOrder />;
+  if (resource.data === null) return <ClosedOrder isPane={isPane} />;
   return (
-    <ResourceScreen title={t('order.title')} resource={resource}>
+    <ResourceScreen title={t('checkout.bill')} resource={resource}>
       {(session) => <OpenOrder session={session} isPane={isPane} onAddGoods={addGoods} />}
     </ResourceScreen>
   );

@@ -16,20 +16,19 @@ export function QuickAddField({ inputRef, goods, value, bestMatch, onChangeText,
   const { t } = useTranslation();
   const { showError } = useFeedback();
 
-  async function addByBarcode(code) {
+  function addByBarcode(code) {
     const item = findGoodsByBarcode(goods, code);
     if (!item) throw createNoMatchError(code);
-    await onAddGoods(item);
+    onAddGoods(item);
   }
 
-  // Not a guarded action: a scan must count although the one before it is still being stored.
   function handleSubmit() {
     const text = value.trim();
     if (!text) return;
     onChangeText('');
     // An unknown barcode must never add goods with a similar one.
     const item = findGoodsByBarcode(goods, text) ?? (SCANNED_DIGITS.test(text) ? null : bestMatch);
-    if (item) onAddGoods(item).catch(showError);
+    if (item) onAddGoods(item);
     else showError(createNoMatchError(text));
   }
 

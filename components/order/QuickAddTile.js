@@ -1,31 +1,52 @@
+import { View } from 'react-native';
 import { counterSizes } from '../../lib/design/counter';
-import { spacing } from '../../lib/design/tokens';
-import { Badge } from '../ui/Badge';
+import { radius, spacing } from '../../lib/design/tokens';
+import { useColors } from '../../providers/ThemeProvider';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 const STYLES = {
   tile: { flexGrow: 1, minHeight: counterSizes.goodsTileHeight, padding: spacing.xs, justifyContent: 'space-between' },
-  priceRow: { minHeight: spacing.xl, alignContent: 'center' },
   inset: { paddingLeft: spacing.xxs / 2 },
+  priceRow: { height: spacing.xl },
+  qty: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },
+  tag: {
+    minWidth: spacing.lg,
+    minHeight: spacing.lg,
+    paddingHorizontal: spacing.xxs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 };
 
-/** Goods or a coach that one tap adds to the bill. `badges` hold the props of each Badge. */
-export function QuickAddTile({ name, priceText, badges, ...props }) {
+/** Smaller than a Badge, so that it fits beside a four-digit price. */
+function TileTag({ label, color, backgroundColor, style }) {
   return (
-    <Card isSubtle gap="xxs" style={STYLES.tile} {...props}>
+    <View style={[STYLES.tag, { backgroundColor }, style]}>
+      <Text variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Goods or a coach that one tap adds to the bill. Neither `qty` nor `badge`, `{ label, tone }`, changes its size. */
+export function QuickAddTile({ name, priceText, qty = 0, badge, ...props }) {
+  const { accent, tones } = useColors();
+  return (
+    <Card isSubtle gap="xxs" style={[STYLES.tile, qty > 0 && { borderColor: accent }]} {...props}>
       <Text variant="control" numberOfLines={2} style={STYLES.inset}>
         {name}
       </Text>
-      <Row wrap justify="space-between" gap="xxs" style={[STYLES.priceRow, STYLES.inset]}>
-        <Text variant="meta" color="muted">
+      <Row justify="space-between" gap="none" style={[STYLES.priceRow, STYLES.inset]}>
+        <Text variant="meta" color="muted" numberOfLines={1} fit>
           {priceText}
         </Text>
-        {badges.filter(Boolean).map((badge) => (
-          <Badge key={badge.tone} {...badge} />
-        ))}
+        {badge && <TileTag label={badge.label} color={badge.tone} backgroundColor={tones[badge.tone].fill} />}
       </Row>
+      {qty > 0 && <TileTag label={qty} color="onAccent" backgroundColor={accent} style={STYLES.qty} />}
     </Card>
   );
 }

@@ -3,12 +3,9 @@ import { useSessionCommands } from '../../hooks/sessions/useSessionCommands';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
+import { ReasonField } from '../checkout/ReasonField';
 import { ChoiceField } from '../form/ChoiceField';
 import { FormSheet } from '../form/FormSheet';
-import { TextField } from '../form/TextField';
-import { ChipRow } from '../ui/ChipRow';
-
-const COMMON_REASONS = ['mistake', 'returned', 'unavailable'];
 
 export function RemoveLineSheet({ session, line, onClose }) {
   const { t } = useFormat();
@@ -23,7 +20,6 @@ export function RemoveLineSheet({ session, line, onClose }) {
       onClose();
     },
   });
-  const reasons = COMMON_REASONS.map((key) => t(`order.removalReasons.${key}`));
   const qtyOptions = [
     { value: 1, label: t('order.removeOne') },
     { value: line.qty, label: t('order.removeAll', { qty: line.qty }) },
@@ -38,12 +34,7 @@ export function RemoveLineSheet({ session, line, onClose }) {
       onClose={onClose}
     >
       {line.qty > 1 && <ChoiceField name="qty" label={t('order.removeQty')} options={qtyOptions} />}
-      <TextField name="reason" label={t('common.reason')} maxLength={200} submitsForm />
-      <ChipRow
-        options={reasons.map((reason) => ({ value: reason, label: reason }))}
-        value={form.values.reason}
-        onChange={(reason) => form.setFieldValue('reason', reason)}
-      />
+      <ReasonField suggestions={['mistake', 'returned', 'unavailable']} />
     </FormSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { MAX_REFERENCE_LENGTH } from '../../domain/checkout/schemas.js';
 import { getBillingEnd } from '../../domain/sessions/session.js';
 import { useSettleForm } from '../../hooks/checkout/useSettleForm';
 import { useVoucherActions } from '../../hooks/checkout/useVoucherActions';
@@ -10,14 +9,14 @@ import { getBillTitle } from '../../lib/checkout/billLabels';
 import { sizes } from '../../lib/design/tokens';
 import { BillCard } from '../checkout/BillCard';
 import { PinSheet } from '../members/PinSheet';
-import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
-import { Input } from '../ui/Input';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SplitView } from '../ui/SplitView';
 import { AmountDue } from './AmountDue';
 import { Keypad } from './Keypad';
+import { KeypadLayout } from './KeypadLayout';
+import { PaymentReferenceField } from './PaymentReferenceField';
 import { PaymentRows } from './PaymentRows';
 import { SettleFooter } from './SettleFooter';
 import { SettleNotices } from './SettleNotices';
@@ -51,6 +50,10 @@ export function SettleForm({ session, isSynced, settlement, paymentDraft }) {
   const { quote, bill, plan } = form;
   const voucherActions = useVoucherActions({ session, amountDue: bill.amountDue, plan, paymentDraft });
   const [sheetName, setSheetName] = useState(null);
+  const [isTypingReference, setIsTypingReference] = useState(false);
+  const hasMobilePayment = plan.payments.some(({ method }) => method === 'mobile');
+  // The reference opens the system's keyboard, which needs the keypad's room.
+  const isKeyboardOpen = hasMobilePayment && isTypingReference;
   const [handleEnter] = useAction(form.blocker === 'amountChanged' ? quote.confirmAmount : form.submitDraft);
 
   const billPane = isTablet && (
@@ -61,35 +64,33 @@ export function SettleForm({ session, isSynced, settlement, paymentDraft }) {
   return (
     <SplitView detail={billPane}>
       <Screen
+        scroll={false}
         maxWidth={sizes.sheetWidth}
         header={<SettleHeader session={session} quote={quote} onOpenMenu={() => setSheetName('menu')} />}
-        footer={<SettleFooter form={form} onChooseMember={() => setSheetName('member')} />}
+        footer={<SettleFooter session={session} form={form} onChooseMember={() => setSheetName('member')} />}
       >
-        <AmountDue session={session} totals={quote.totals} />
-        <SplitBar plan={plan} />
-        <SettleNotices session={session} quote={quote} settlement={settlement} onOpenSheet={setSheetName} />
-        <PaymentRows
-          session={session}
-          form={form}
-          paymentDraft={paymentDraft}
-          onEnter={handleEnter}
-          onRemoveVoucher={voucherActions.removeVoucher}
-          onOpenSheet={setSheetName}
-        />
-        <Keypad onPressKey={paymentDraft.pressKey} />
-        {plan.payments.some(({ method }) => method === 'mobile') && (
-          <Field label={t('checkout.settle.reference')}>
-            <Input
-              label={t('checkout.settle.reference')}
+        <KeypadLayout keypad={!isKeyboardOpen && <Keypad onPressKey={paymentDraft.pressKey} />}>
+          <AmountDue session={session} totals={quote.totals} />
+          <SplitBar plan={plan} />
+          <SettleNotices session={session} quote={quote} settlement={settlement} onOpenSheet={setSheetName} />
+          <PaymentRows
+            session={session}
+            form={form}
+            paymentDraft={paymentDraft}
+            onEnter={handleEnter}
+            onRemoveVoucher={voucherActions.removeVoucher}
+            onOpenSheet={setSheetName}
+          />
+          {hasMobilePayment && (
+            <PaymentReferenceField
               value={paymentDraft.draft.reference}
-              maxLength={MAX_REFERENCE_LENGTH}
-              autoCapitalize="none"
-              autoCorrect={false}
               onChangeText={paymentDraft.setReference}
               onSubmitEditing={handleEnter}
+              onFocus={() => setIsTypingReference(true)}
+              onBlur={() => setIsTypingReference(false)}
             />
-          </Field>
-        )}
+          )}
+        </KeypadLayout>
         <SettleSheets
           sheetName={sheetName}
           session={session}

@@ -28,10 +28,11 @@ export function SettleNotices({ session, quote, settlement, onOpenSheet }) {
     selectRejectedCommands(state).some(({ input }) => input.sessionId === session.id),
   );
   const { previousAmount, wasRefreshed, totals } = quote;
+  const offlineKey = session.status === 'held' ? 'checkout.notices.offlineHeld' : 'checkout.notices.offline';
   const changeKey = wasRefreshed ? 'checkout.notices.quoteRefreshed' : 'checkout.notices.amountChanged';
   return (
     <>
-      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('checkout.notices.offline')} />}
+      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t(offlineKey)} />}
       {previousAmount !== null && (
         <Banner tone="warning" message={formatMessage(changeKey, { previousAmount, amount: totals.amountDue })} />
       )}

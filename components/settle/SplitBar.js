@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { isPositiveAmount, sumAmounts, toCents } from '../../domain/money.js';
+import { sumAmounts, toCents } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
+import { getSplitStatus } from '../../lib/checkout/splitStatus';
 import { PAYMENT_METHOD_STYLES } from '../../lib/design/checkout';
 import { radius, sizes, spacing } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
@@ -15,14 +16,6 @@ const BAR_STYLE = {
   borderRadius: radius.pill,
   overflow: 'hidden',
 };
-
-/** `{ name, amount, color }`, where `name` is a key of `checkout.split` and `checkout.settleButton`. */
-export function getSplitStatus({ remainingAmount, excessAmount, change, paidAmount }) {
-  if (isPositiveAmount(remainingAmount)) return { name: 'remaining', amount: remainingAmount, color: 'warning' };
-  if (isPositiveAmount(excessAmount)) return { name: 'excess', amount: excessAmount, color: 'danger' };
-  if (isPositiveAmount(change)) return { name: 'change', amount: change, color: 'accent' };
-  return { name: 'complete', amount: paidAmount, color: 'accent' };
-}
 
 /** Each payment's share of the amount due, in its method's colour. */
 export function SplitBar({ plan }) {

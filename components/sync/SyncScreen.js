@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
+import { getBillTitle } from '../../lib/checkout/billLabels';
 import { sizes } from '../../lib/design/tokens';
 import { groupBySession } from '../../lib/sync/rejectedCommands';
 import { useRuntime } from '../../providers/AccountProvider';
@@ -28,7 +29,6 @@ export function SyncScreen() {
   const isOnline = offlineSince === null;
   const isEmpty = pendingCommands.length + rejectedBills.length + interruptedCommands.length === 0;
   const unlistedCount = pendingCommands.length - MAX_LISTED_COMMANDS;
-  const getBillName = ({ tableLabel: label }) => (label ? t('order.tableTitle', { label }) : t('order.counterSale'));
 
   const subtitle = isOnline ? t('sync.online') : t('states.offlineSince', { time: formatTime(offlineSince) });
   const footer = isOnline && pendingCommands.length > 0 && (
@@ -54,7 +54,7 @@ export function SyncScreen() {
       ))}
       {rejectedBills.length > 0 && <SectionHeader title={t('sync.rejected')} />}
       {rejectedBills.map(({ id, commands }) => (
-        <RejectedBillCard key={id} title={getBillName(commands[0])} commands={commands} />
+        <RejectedBillCard key={id} title={getBillTitle(t, commands[0])} commands={commands} />
       ))}
       {pendingCommands.length > 0 && (
         <>
@@ -67,7 +67,7 @@ export function SyncScreen() {
           <QueuedCommandRow
             key={command.requestId}
             command={command}
-            detail={getBillName(command)}
+            detail={getBillTitle(t, command)}
             icon="upload-cloud"
             tone="warning"
           />

@@ -1,83 +1,30 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { fromCents } from '../../domain/money.js';
+import { queryStoreTables } from '../../domain/queries/core.js';
 import { rateWindowSchema, saveTableTypeSchema } from '../../domain/tables/schemas.js';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useFormat } from '../../hooks/useFormat';
-import { useFormField } from '../../hooks/useFormField';
-import { useDocument } from '../../hooks/useSubscription';
+import { useCollection, useDocument } from '../../hooks/useSubscription';
 import { goBack } from '../../lib/navigation';
 import { useStaff } from '../../providers/StaffContext';
+import { ChoiceField } from '../form/ChoiceField';
 import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
-import { Button } from '../ui/Button';
-import { Field } from '../ui/Field';
-import { ListRow } from '../ui/ListRow';
 import { ResourceScreen } from '../ui/ResourceScreen';
-import { RowGroup } from '../ui/RowGroup';
-import { RateWindowSheet } from './RateWindowSheet';
-import { getWindowTone, WeekPreview } from './WeekPreview';
+import { RateWindowsField } from './RateWindowsField';
 
-function RateWindowsField() {
-  const { t, formatMoney, formatWeekday } = useFormat();
-  const { value: rateWindows, error, setValue } = useFormField('rateWindows');
-  const [editedIndex, setEditedIndex] = useState(null);
-
-  function replaceEditedWindow(...replacements) {
-    setValue([...rateWindows.slice(0, editedIndex), ...replacements, ...rateWindows.slice(editedIndex + 1)]);
-    setEditedIndex(null);
-  }
-
-  return (
-    <>
-      <Field label={t('tableSetup.windows')} hint={t('tableSetup.windowsHint')} error={error}>
-        <RowGroup>
-          {rateWindows.map(({ weekdays, startTime, endTime, rate }, index) => (
-            <ListRow
-              key={index}
-              icon="clock"
-              tone={getWindowTone(index)}
-              title={`${startTime}–${endTime}`}
-              subtitle={[...weekdays]
-                .sort()
-                .map((weekday) => formatWeekday(weekday))
-                .join(' ')}
-              value={t('common.perHour', { amount: formatMoney(rate) })}
-              onPress={() => setEditedIndex(index)}
-            />
-          ))}
-        </RowGroup>
-      </Field>
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('tableSetup.addWindow')}
-        onPress={() => setEditedIndex(rateWindows.length)}
-      />
-      <WeekPreview rateWindows={rateWindows} />
-      {editedIndex !== null && (
-        <RateWindowSheet
-          rateWindow={rateWindows[editedIndex]}
-          onSave={replaceEditedWindow}
-          onRemove={() => replaceEditedWindow()}
-          onClose={() => setEditedIndex(null)}
-        />
-      )}
-    </>
-  );
-}
-
-function TableTypeForm({ tableType, addedWindows }) {
-  const { t } = useFormat();
-  const { store } = useStaff();
+function TableTypeForm({ storeId, tableType, tables, addedWindows }) {
+  const { t } = useTranslation();
   const savedWindows = (tableType?.rateWindows ?? []).map(({ rateCentsPerHour, ...window }) => ({
     ...window,
     rate: fromCents(rateCentsPerHour),
   }));
+  // A new type starts with the tables that have none.
+  const tableIds = tables.filter((table) => table.tableTypeId === (tableType?.id ?? null)).map(({ id }) => id);
   const form = useSaveForm({
     commandName: 'saveTableType',
     schema: saveTableTypeSchema,
-    input: { storeId: tableType?.storeId ?? store.id, tableTypeId: tableType?.id },
-    initialValues: { name: tableType?.name ?? '', rateWindows: [...savedWindows, ...addedWindows] },
+    input: { storeId, tableTypeId: tableType?.id },
+    initialValues: { name: tableType?.name ?? '', rateWindows: [...savedWindows, ...addedWindows], tableIds },
     onClose: goBack,
   });
   return (
@@ -87,6 +34,14 @@ function TableTypeForm({ tableType, addedWindows }) {
       subtitle={t('tableSetup.openBillsKeepRates')}
     >
       <TextField name="name" label={t('common.name')} placeholder={t('tableSetup.typeExample')} />
+      {tables.length > 0 && (
+        <ChoiceField
+          name="tableIds"
+          label={t('tableSetup.tablesOfType')}
+          hint={t('tableSetup.tablesOfTypeHint')}
+          options={tables.map(({ id, label }) => ({ value: id, label }))}
+        />
+      )}
       <RateWindowsField />
     </FormScreen>
   );
@@ -94,17 +49,27 @@ function TableTypeForm({ tableType, addedWindows }) {
 
 /** `proposedWindow` holds route parameters from an insight: `weekdays` such as "1,2,3", `startTime`, `endTime`, `rate`. */
 export function TableTypeScreen({ tableTypeId, proposedWindow }) {
-  const { t } = useFormat();
-  const resource = useDocument(tableTypeId ? `tableTypes/${tableTypeId}` : null);
+  const { t } = useTranslation();
+  const { store } = useStaff();
+  const tableType = useDocument(tableTypeId ? `tableTypes/${tableTypeId}` : null);
+  const storeId = tableTypeId ? tableType.data?.storeId : store.id;
+  const tables = useCollection(storeId ? queryStoreTables({ storeId }) : null);
   const { data: addedWindow } = rateWindowSchema.safeParse({
     ...proposedWindow,
     weekdays: proposedWindow.weekdays?.split(',').map(Number),
   });
-  const addedWindows = addedWindow ? [addedWindow] : [];
-  if (!tableTypeId) return <TableTypeForm addedWindows={addedWindows} />;
+  // Until the type names its store, its own state is the screen's.
+  const resource = storeId ? tables : tableType;
   return (
     <ResourceScreen title={t('tableSetup.type')} resource={resource}>
-      {(tableType) => <TableTypeForm tableType={tableType} addedWindows={addedWindows} />}
+      {() => (
+        <TableTypeForm
+          storeId={storeId}
+          tableType={tableType.data}
+          tables={tables.data}
+          addedWindows={addedWindow ? [addedWindow] : []}
+        />
+      )}
     </ResourceScreen>
   );
 }

@@ -2,20 +2,16 @@ import { View } from 'react-native';
 import { listWindowIntervals } from '../../domain/tables/rateWindows.js';
 import { formatHour, MINUTES_PER_DAY, WEEKDAYS } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
+import { getWindowTone } from '../../lib/design/counter';
 import { spacing } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const WINDOW_TONES = ['accent', 'info', 'warning', 'held'];
 const AXIS_HOURS = [0, 6, 12, 18];
 const DAY_LABEL_STYLE = { width: spacing.xxxl };
 const TRACK_STYLE = { flex: 1, height: spacing.md, borderRadius: spacing.xxs, overflow: 'hidden' };
-
-export function getWindowTone(windowIndex) {
-  return WINDOW_TONES[windowIndex % WINDOW_TONES.length];
-}
 
 /** The parts of the windows that fall on `weekday`; one that crosses midnight gives a part to each day. */
 function listDaySegments(rateWindows, weekday) {

@@ -27,7 +27,7 @@ export function SessionTileBody({ session, state, reservation, color }) {
       return t('tables.played', { time: formatHoursMinutes(Math.ceil(playedMs / MINUTE_MS)) });
     }
     const coachNames = session.lines.filter((line) => line.kind === 'coach' && !line.endedAt).map(({ name }) => name);
-    return joinDetails([session.member?.name, session.package?.name, ...coachNames]) || t('tables.walkIn');
+    return joinDetails([session.member?.name, session.package?.name, ...coachNames]) || t('checkout.walkIn');
   }
 
   return (

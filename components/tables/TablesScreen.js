@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BILL_LIST_ACCESS } from '../../domain/checkout/billAccess.js';
 import { useUpcomingReservations } from '../../hooks/bookings/useUpcomingReservations';
 import { NEW_SALE_ID } from '../../hooks/sessions/useOrder';
 import { useTableSlots } from '../../hooks/sessions/useTableSlots';
 import { useLayout } from '../../hooks/useLayout';
+import { findBlankSale } from '../../lib/sessions/tableGrid';
+import { useStaff } from '../../providers/StaffContext';
 import { OrderScreen } from '../order/OrderScreen';
 import { TabHeader } from '../shell/TabHeader';
 import { DataAge } from '../sync/DataAge';
@@ -21,6 +24,7 @@ import { TableGrid } from './TableGrid';
 export function TablesScreen() {
   const { t } = useTranslation();
   const { isTablet, isDesktop } = useLayout();
+  const { user, can } = useStaff();
   const resource = useTableSlots();
   const reservations = useUpcomingReservations();
   const [openingTableId, setOpeningTableId] = useState(null);
@@ -51,11 +55,14 @@ export function TablesScreen() {
   );
   const saleButtonProps = {
     icon: 'shopping-bag',
-    label: t('order.counterSale'),
-    onPress: () => showOrder(NEW_SALE_ID),
+    label: t('checkout.counterSale'),
+    onPress: () => showOrder(findBlankSale(sessions, user.id)?.id ?? NEW_SALE_ID),
   };
   const header = (
     <TabHeader title={t('tabs.tables')}>
+      {can(BILL_LIST_ACCESS) && (
+        <IconButton icon="file-text" label={t('checkout.bills.title')} onPress={() => router.push('/bills')} />
+      )}
       {isDesktop ? <Button variant="secondary" {...saleButtonProps} /> : <IconButton {...saleButtonProps} />}
     </TabHeader>
   );

@@ -1,5 +1,7 @@
 import { queryStoreTables } from '../../domain/queries/core.js';
-import { pressButton, pressButtons } from '../scripts/support/sceneSteps.js';
+import { loginToEmptyChain, pressButton, pressButtons } from '../scripts/support/sceneSteps.js';
+import { loadStaffActor } from '../server/createActor.js';
+import { createSampleChain } from '../server/createSampleChain.js';
 
 async function findByField(demo, path, field, value) {
   return (await demo.documents.list({ path })).find((document) => document[field] === value);
@@ -25,11 +27,20 @@ async function enterSplit(page) {
   await page.getByLabel('Member card amount').fill('150');
 }
 
-function openMenuItem(menuName, itemName) {
-  return async (page) => {
-    await pressButton(page, menuName);
-    await pressButton(page, itemName);
-  };
+/** Signs in to a chain of its own, where the bill `pin-bill` belongs to a member whose card has a PIN. */
+async function loginToPinChain({ services, clock }) {
+  clock.setTime(Date.now());
+  const { chainId, accounts, storeId, tableIds } = await createSampleChain(services);
+  const cashier = await loadStaffActor(services, chainId, accounts.cashier.id);
+  const member = { name: 'Chen Yu', phone: '13800000001', pin: '482913' };
+  const { memberId } = await cashier.execute('createMember', { storeId, ...member });
+  await cashier.execute('topUpMember', { storeId, memberId, amount: '200', method: 'cash' });
+  await cashier.execute('openSession', { storeId, sessionId: 'pin-bill', tableId: tableIds[0], memberId });
+  return cashier.email;
+}
+
+async function getPendingSettleRoute(demo) {
+  return `/settle/${(await findByField(demo, 'requests', 'kind', 'discount')).payload.sessionId}`;
 }
 
 function defineSettleScene(name, prepare, options) {
@@ -59,11 +70,14 @@ export const scenes = [
   defineSettleScene('-menu', (page) => pressButton(page, 'Coupons and discounts')),
   defineSettleScene('-coupon', pressButtons('Coupons and discounts', 'Use a coupon')),
   defineSettleScene('-discount', async (page) => {
-    await openMenuItem('Coupons and discounts', /^Discount/)(page);
+    await pressButtons('Coupons and discounts', /^Discount/)(page);
     await pressButton(page, '20%');
     await pressButton(page, 'Regular guest');
   }),
-  defineSettleScene('-gift', openMenuItem('Coupons and discounts', /^Gift/)),
+  defineSettleScene('-gift', pressButtons('Coupons and discounts', /^Gift/)),
+  defineSettleScene('-items', pressButtons('Coupons and discounts', /^See what/)),
+  defineSettleScene('-pin', pressButtons('Card'), { login: loginToPinChain, route: '/settle/pin-bill' }),
+  defineSettleScene('-pending', pressButtons(/is waiting for a manager/), { route: getPendingSettleRoute }),
   defineSettleScene('-gone', undefined, { route: '/settle/unknown' }),
   { name: 'checkout-bill-new', login: 'cashier', route: cashBillRoute },
   { name: 'checkout-bill-member', login: 'manager', route: memberBillRoute },
@@ -72,19 +86,36 @@ export const scenes = [
     name: 'checkout-bill-history',
     login: 'manager',
     route: cashBillRoute,
-    prepare: openMenuItem('More actions', 'History'),
+    prepare: pressButtons('More actions', 'History'),
   },
   {
     name: 'checkout-bill-reverse',
     login: 'manager',
     route: memberBillRoute,
-    prepare: openMenuItem('More actions', /^Reverse/),
+    prepare: pressButtons('More actions', /^Reverse/),
   },
   {
     name: 'checkout-bill-correct',
     login: 'manager',
     route: cashBillRoute,
-    prepare: openMenuItem('More actions', /^Correct/),
+    prepare: pressButtons('More actions', /^Correct/),
+  },
+  {
+    name: 'checkout-bill-menu',
+    login: 'manager',
+    route: cashBillRoute,
+    prepare: pressButtons('More actions'),
+  },
+  {
+    name: 'checkout-bill-paper',
+    login: 'cashier',
+    route: cashBillRoute,
+    prepare: pressButtons('More actions', /^Paper width/),
+  },
+  {
+    name: 'checkout-bills-empty',
+    login: loginToEmptyChain,
+    route: '/bills',
   },
   { name: 'checkout-bills', login: 'manager', route: '/bills' },
   {

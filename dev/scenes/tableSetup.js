@@ -1,3 +1,5 @@
+import { loginToEmptyChain } from '../scripts/support/sceneSteps.js';
+
 async function openTypes(page) {
   await page.getByRole('radio', { name: 'Types and rates' }).click();
 }
@@ -21,6 +23,9 @@ export const scenes = [
     route: '/table-setup/new',
     prepare: (page) => page.getByRole('button', { name: 'Save tables' }).click(),
   },
+  { name: 'table-setup-empty', login: loginToEmptyChain, route: '/table-setup' },
+  { name: 'table-setup-types', login: 'manager', route: '/table-setup', prepare: openTypes },
+  { name: 'table-setup-types-empty', login: loginToEmptyChain, route: '/table-setup', prepare: openTypes },
   { name: 'table-setup-type', login: 'manager', route: '/table-setup', prepare: openPoolType },
   {
     name: 'table-setup-window',

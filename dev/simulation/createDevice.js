@@ -3,7 +3,6 @@ import { queryUnsettledSessions } from '../../domain/queries/core.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { createSessionCommands } from '../../lib/sessions/createSessionCommands.js';
 import { listRedundantCommands, projectSessions } from '../../lib/sync/projectSessions.js';
-import { applyClockSample, connectionSlice } from '../../state/connectionSlice.js';
 import { listActions } from './actions/index.js';
 import { createCommandSender } from './createCommandSender.js';
 import { createConnection } from './createConnection.js';
@@ -20,9 +19,8 @@ export function createDevice({ environment, server, journal, random, user, store
   let snapshot = null;
   let offlineTurnCount = 0;
   let clockErrorMs = random.pick(CLOCK_ERRORS_MS);
-  let connectionState = connectionSlice.getInitialState();
-  const clock = { getTime: () => environment.clock.getTime() + clockErrorMs };
-  const getNow = () => clock.getTime() + connectionState.clockOffsetMs;
+  let storedOffsetMs = 0;
+  const clock = { getTime: () => environment.clock.getTime() + clockErrorMs, getUptime: environment.clock.getTime };
   const connection = createConnection({ environment, server, journal, random, userId: user.id, onKill: killApp });
   const sender = createCommandSender({ journal, generateId: random.generateId });
 
@@ -31,10 +29,6 @@ export function createDevice({ environment, server, journal, random, user, store
     app?.commandQueue.stop();
     app = null;
     storage = storage.clone();
-  }
-
-  function handleClockOffset(sample) {
-    connectionState = connectionSlice.reducer(connectionState, applyClockSample(sample));
   }
 
   function injectFaults() {
@@ -74,6 +68,7 @@ export function createDevice({ environment, server, journal, random, user, store
     const queuedCommands = currentApp.commandLog
       .list()
       .filter(({ status }) => ['pending', 'acknowledged'].includes(status));
+    const { serverClock } = currentApp;
     const { commandQueue, ...sendFunctions } = sender.bindApp(currentApp);
     return {
       ...snapshot,
@@ -82,9 +77,9 @@ export function createDevice({ environment, server, journal, random, user, store
       journal,
       random,
       store,
-      getNow,
+      getNow: serverClock.getNow,
       sessions: projectSessions(snapshot.sessions, queuedCommands),
-      sessionCommands: createSessionCommands({ commandQueue, getNow, generateId: random.generateId, store, user }),
+      sessionCommands: createSessionCommands({ commandQueue, serverClock, generateId: random.generateId, store, user }),
     };
   }
 
@@ -107,7 +102,8 @@ export function createDevice({ environment, server, journal, random, user, store
       storage,
       connection,
       clock,
-      onClockOffset: handleClockOffset,
+      storedOffsetMs,
+      onOffsetChange: (offsetMs) => (storedOffsetMs = offsetMs),
       onCommandsChange: sender.recordOutcomes,
     });
     const currentApp = app;

@@ -1,6 +1,7 @@
 import { createApi } from '../../lib/api/createApi.js';
 import { createCommandLog } from '../../lib/sync/createCommandLog.js';
 import { createCommandQueue } from '../../lib/sync/createCommandQueue.js';
+import { createServerClock } from '../../lib/sync/createServerClock.js';
 import { recoverInterruptedCommands } from '../../lib/sync/submitMoneyCommand.js';
 
 /** A storage section in memory. It outlives the app, as the phone's storage does. */
@@ -16,9 +17,13 @@ export function createMemoryStorage(entries = []) {
 }
 
 /** The app's own API, command log and queue, started from `storage` as after a launch. */
-export async function startApp({ storage, connection, clock, onClockOffset, onCommandsChange }) {
+export async function startApp({ storage, connection, clock, storedOffsetMs, onOffsetChange, onCommandsChange }) {
   const auth = { currentUser: { getIdToken: connection.refreshToken } };
-  const api = createApi({ auth, callFunction: connection.callFunction, clock }, { onClockOffset });
+  const serverClock = createServerClock({ clock, storedOffsetMs, onOffsetChange, onJump() {} });
+  const api = createApi(
+    { auth, callFunction: connection.callFunction, clock },
+    { onClockOffset: serverClock.applySample },
+  );
   const commandLog = createCommandLog({
     storage,
     storedCommands: await storage.loadAll(),
@@ -29,9 +34,10 @@ export async function startApp({ storage, connection, clock, onClockOffset, onCo
     commandLog,
     api,
     clock,
+    serverClock,
     isOnline: () => connection.isUp,
     runExclusively: (callback) => callback(),
   });
   await recoverInterruptedCommands(commandLog);
-  return { api, commandLog, commandQueue };
+  return { api, serverClock, commandLog, commandQueue };
 }

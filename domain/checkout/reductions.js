@@ -1,7 +1,7 @@
 // A reduction is a manual discount, `{ type: 'discount', amount, reason, givenBy }`, or a gift of goods,
 // `{ type: 'gift', lineId, giftLineId, qty, reason, givenBy }`. `givenBy` is `{ id, name }`.
 import { DomainError } from '../errors.js';
-import { compareAmounts, getMinAmount, scaleAmount, sumAmounts, ZERO_AMOUNT } from '../money.js';
+import { compareAmounts, fromCents, getMinAmount, scaleAmount, sumAmounts, toCents, ZERO_AMOUNT } from '../money.js';
 import { appendLine, getLine, replaceLine } from '../sessions/sessionLines.js';
 import { calculateSessionTotals } from '../sessions/sessionTotals.js';
 
@@ -89,4 +89,9 @@ export function assertDiscountFits(totals, amount) {
 /** Charges a gift line again. */
 export function removeGiftFromLine(session, lineId) {
   return replaceLine(session, { ...getLine(session, lineId, 'goods'), giftReason: null, givenBy: null });
+}
+
+/** The discount that rounds `amount` down to a whole currency unit. */
+export function calculateRoundingDiscount(amount) {
+  return fromCents(toCents(amount) % 100);
 }

@@ -10,6 +10,7 @@ import {
   reasonSchema,
   timestampSchema,
 } from '../schemas.js';
+import { MAX_LINE_QTY } from '../sessions/goodsLineChanges.js';
 import { CORRECTABLE_METHODS, PAYMENT_METHODS } from '../sessions/payments.js';
 import { voucherCodeSchema } from '../vouchers/schemas.js';
 
@@ -59,7 +60,7 @@ export const correctPaymentMethodSchema = reasonedSessionSchema.extend({
 export const applyDiscountSchema = reasonedSessionSchema.extend({ amount: positiveAmountSchema });
 export const giftGoodsSchema = reasonedSessionSchema.extend({
   lineId: idSchema,
-  qty: createIntegerSchema({ min: 1, max: 999 }),
+  qty: createIntegerSchema({ min: 1, max: MAX_LINE_QTY }),
 });
 export const removeGiftSchema = sessionKeySchema.extend({ lineId: idSchema });
 export const applyCouponSchema = sessionKeySchema.extend({ couponId: idSchema });

@@ -2,6 +2,7 @@ import { DomainError } from '../errors.js';
 import { toLedgerLine } from '../ledger/ledgerEntry.js';
 import { compareAmounts, isPositiveAmount, subtractAmount, ZERO_AMOUNT } from '../money.js';
 import { sumPayments } from '../sessions/payments.js';
+import { sumPausedMs } from '../sessions/session.js';
 import { calculateSessionTotals } from '../sessions/sessionTotals.js';
 
 function limitPeriod(period, endedAt) {
@@ -22,7 +23,7 @@ export function endSession(session, endedAt) {
     endedAt,
     heldAt: null,
     pauses,
-    pausedMs: pauses.reduce((total, pause) => total + pause.endedAt - pause.startedAt, 0),
+    pausedMs: sumPausedMs(pauses),
     lines: session.lines.map((line) => (line.kind === 'coach' ? limitPeriod(line, endedAt) : line)),
   };
 }

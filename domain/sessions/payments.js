@@ -40,3 +40,15 @@ export function validatePayments({ amountDue, payments, memberBalance }) {
   if (new Set(voucherCodes).size < voucherCodes.length) return 'DUPLICATE_VOUCHER';
   return compareAmounts(sumPayments(payments), amountDue) === 0 ? null : 'PAYMENT_MISMATCH';
 }
+
+/** Each cash or mobile payment of a receipt, with the method to which it can be corrected. */
+export function listPaymentCorrections({ payments }) {
+  return payments
+    .map(({ method, amount }, paymentIndex) => ({
+      paymentIndex,
+      amount,
+      recordedMethod: method,
+      method: CORRECTABLE_METHODS.find((other) => other !== method),
+    }))
+    .filter(({ recordedMethod }) => CORRECTABLE_METHODS.includes(recordedMethod));
+}

@@ -39,6 +39,11 @@ export function isPaused(session) {
   return session.pauses.at(-1)?.endedAt === null;
 }
 
+/** The `pausedMs` of `pauses` that have all ended. */
+export function sumPausedMs(pauses) {
+  return pauses.reduce((total, pause) => total + pause.endedAt - pause.startedAt, 0);
+}
+
 /** The state of the table that `session` occupies. */
 export function getTableState(session) {
   if (!session || !isUnsettled(session)) return 'free';

@@ -1,5 +1,5 @@
 import { DomainError } from '../errors.js';
-import { isPaused } from './session.js';
+import { isPaused, sumPausedMs } from './session.js';
 
 export function assertNotBefore(occurredAt, eventAt) {
   if (occurredAt >= eventAt) return;
@@ -60,8 +60,7 @@ export function resumeSession(session, { occurredAt }) {
   if (!isPaused(session)) throw new DomainError('NOT_PAUSED', `session ${session.id} is not paused`);
   assertTimerEvent(session, occurredAt);
   const pauses = session.pauses.map((pause) => ({ ...pause, endedAt: pause.endedAt ?? occurredAt }));
-  const pausedMs = pauses.reduce((total, pause) => total + pause.endedAt - pause.startedAt, 0);
-  return { ...session, status: 'open', heldAt: null, pauses, pausedMs };
+  return { ...session, status: 'open', heldAt: null, pauses, pausedMs: sumPausedMs(pauses) };
 }
 
 export function transferSession(session, { table, occurredAt }) {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { allowBlank, amountSchema, createIntegerSchema, idSchema, nameSchema, timeSchema } from '../schemas.js';
 import { doWindowsOverlap } from './rateWindows.js';
 
+export const MAX_TABLES_PER_STORE = 500;
+
 const labelSchema = z.string().trim().min(1).max(16);
 
 export const rateWindowSchema = z.object({
@@ -22,6 +24,7 @@ export const saveTableTypeSchema = z.object({
   tableTypeId: idSchema.optional(),
   name: nameSchema,
   rateWindows: z.array(rateWindowSchema).max(20).refine(hasNoOverlap, 'WINDOWS_OVERLAP'),
+  tableIds: z.array(idSchema).max(MAX_TABLES_PER_STORE).optional(),
 });
 
 export const createTablesSchema = z.object({

@@ -7,9 +7,13 @@ import { useRuntime } from '../../providers/AccountProvider';
 import { selectInterruptedCommands } from '../../state/queueSlice';
 import { useCommand } from '../useCommand';
 
+/** The bill's own screens are closed first, so that going back from the receipt does not land on a closed bill. */
 function showReceipt({ storeId, sessionId }) {
+  const route = getBillRoute({ id: sessionId, storeId }, { isNew: 'true' });
   playHaptic('success');
-  router.replace(getBillRoute({ id: sessionId, storeId }, { isNew: 'true' }));
+  if (!router.canDismiss()) return router.replace(route);
+  router.dismissAll();
+  return router.push(route);
 }
 
 /**

@@ -1,24 +1,24 @@
 import { DomainError } from '../../domain/errors.js';
 import { isPositiveAmount, subtractAmount } from '../../domain/money.js';
-import { queryPackages } from '../../domain/queries/vouchers.js';
 import { sumPayments } from '../../domain/sessions/payments.js';
 import { useSessionCommands } from '../sessions/useSessionCommands';
-import { useCollection } from '../useSubscription';
+import { useVoucherPackage } from './useVoucherPackage';
 
 /** Adds and removes vouchers on the Settle screen. One for table time becomes the session's package. */
 export function useVoucherActions({ session, amountDue, plan, paymentDraft }) {
   const { setSessionPackage } = useSessionCommands();
-  // Withdrawn packages are included, because their vouchers are still honoured.
-  const packages = useCollection(queryPackages(), { isCached: true }).data ?? [];
+  const buildVoucherPackage = useVoucherPackage();
   const packageCode = session.package?.voucherCode;
 
-  function attachPackage({ code, faceValue, packageId, dealName }) {
+  function attachPackage(voucher) {
     if (packageCode) throw new DomainError('PACKAGE_VOUCHER_TAKEN', `session ${session.id} has voucher ${packageCode}`);
     if (!session.hasTableTime) {
-      throw new DomainError('PACKAGE_NEEDS_TABLE', `voucher ${code} is for table time, which ${session.id} lacks`);
+      throw new DomainError(
+        'PACKAGE_NEEDS_TABLE',
+        `voucher ${voucher.code} is for table time, which ${session.id} lacks`,
+      );
     }
-    const { name = dealName, minutes = 0 } = packages.find(({ id }) => id === packageId) ?? {};
-    return setSessionPackage(session, { id: packageId, name, minutes, price: faceValue, voucherCode: code });
+    return setSessionPackage(session, buildVoucherPackage(voucher));
   }
 
   function addVoucher(voucher) {

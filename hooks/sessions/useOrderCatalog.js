@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { queryStockLevels } from '../../domain/queries/stock.js';
 import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
 import { addMonths, getMonth } from '../../domain/time.js';
-import { listPopularGoods } from '../../lib/sessions/popularGoods';
+import { listPopularGoods } from '../../lib/sessions/quickAddGroups';
 import { useStaff } from '../../providers/StaffContext';
 import { useCatalog } from '../stock/useCatalog';
 import { useToday } from '../useNow';
@@ -23,7 +23,10 @@ export function useOrderCatalog() {
   const sales = useDocuments(salesPaths, { isCached: true, dataKey: `goodsSales/${store.id}` }).data;
   const levels = useCollection(queryStockLevels({ storeId: store.id }), { isCached: true }).data;
 
-  const popularGoods = useMemo(() => listPopularGoods(goods, sales ?? NO_ITEMS), [goods, sales]);
+  // The first ranking is kept, so that a sale on another device does not reorder the tiles on screen.
+  const [rankedSales, setRankedSales] = useState(sales);
+  if (sales && !rankedSales) setRankedSales(sales);
+  const popularGoods = useMemo(() => listPopularGoods(goods, rankedSales ?? NO_ITEMS), [goods, rankedSales]);
   const stockQuantities = useMemo(
     () => (levels ? mapWarehouseQuantities(levels, store.salesWarehouseId) : null),
     [levels, store.salesWarehouseId],

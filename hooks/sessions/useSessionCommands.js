@@ -6,11 +6,11 @@ import { useStaff } from '../../providers/StaffContext';
 
 /** The queued commands of the selected store; `createSessionCommands` lists them. */
 export function useSessionCommands() {
-  const { commandQueue, getNow } = useRuntime();
+  const { commandQueue, serverClock } = useRuntime();
   const { generateId } = useServices();
   const { store, user } = useStaff();
   return useMemo(
-    () => createSessionCommands({ commandQueue, getNow, generateId, store, user }),
-    [commandQueue, getNow, generateId, store, user],
+    () => createSessionCommands({ commandQueue, serverClock, generateId, store, user }),
+    [commandQueue, serverClock, generateId, store, user],
   );
 }

@@ -1,4 +1,10 @@
-export const checkoutSizes = { amountBoxWidth: 114, narrowAmountBoxWidth: 92, narrowScreenWidth: 360, paymentRow: 60 };
+export const checkoutSizes = {
+  amountBoxWidth: 114,
+  narrowAmountBoxWidth: 92,
+  narrowScreenWidth: 360,
+  paymentRow: 60,
+  pinnedKeypadMinHeight: 560,
+};
 
 export const PAYMENT_METHOD_STYLES = {
   cash: { icon: 'dollar-sign', tone: 'accent' },

@@ -6,6 +6,8 @@ export const counterSizes = {
   tileWidth: 200,
   goodsTileHeight: 64,
   goodsTileWidth: 104,
+  /** The share of the window's height that the search field and goods tiles take. */
+  quickAddHeightRatio: 0.4,
   stepperButtonWidth: 34,
   stepperHeight: 36,
   lineAmountWidth: 62,
@@ -26,4 +28,11 @@ export function getTableTextColor(state) {
 export function getTableSurface(colors, state) {
   if (state === 'free') return { fill: colors.subtle, border: colors.border };
   return state === 'in_use' ? { fill: colors.cloth, border: colors.rail } : colors.tones[TONE_BY_STATE[state]];
+}
+
+const WINDOW_TONES = ['accent', 'info', 'warning', 'held'];
+
+/** The tone of a rate window in its list and in the week preview. */
+export function getWindowTone(windowIndex) {
+  return WINDOW_TONES[windowIndex % WINDOW_TONES.length];
 }

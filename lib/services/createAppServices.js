@@ -34,7 +34,7 @@ export function createAppServices({ auth, firestore, functions, notificationPres
     // The JSON round trip drops undefined fields, which the SDK would send as null.
     callFunction: async (name, data) =>
       (await httpsCallable(functions, `baize-${name}`, CALLABLE_OPTIONS)(JSON.parse(JSON.stringify(data)))).data,
-    clock: { getTime: () => Date.now() },
+    clock: { getTime: () => Date.now(), getUptime: () => performance.now() },
     generateId: randomUUID,
     networkService: createNetworkService(),
     documentService: createDocumentService(),

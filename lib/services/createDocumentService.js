@@ -3,8 +3,17 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+async function printOnPhone({ html }) {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS rejects with this code when the user cancels the print dialog.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}
+
 const phoneService = {
-  printHtml: ({ html }) => printAsync({ html }),
+  printHtml: printOnPhone,
   async shareHtml({ html, title, pageWidth }) {
     const { uri } = await printToFileAsync({ html, width: pageWidth });
     await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });

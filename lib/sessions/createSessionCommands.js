@@ -22,19 +22,21 @@ function toFreeTable(table) {
  * Each function stores one command for replay and resolves to the session as the command leaves it. It rejects with a
  * DomainError, and stores nothing, if the command contradicts the session that it was given.
  */
-export function createSessionCommands({ commandQueue, getNow, generateId, store, user }) {
+export function createSessionCommands({ commandQueue, serverClock, generateId, store, user }) {
   const creationRecords = {
     store: { id: store.id, timezone: store.timezone },
     openedBy: { id: user.id, name: user.name },
   };
 
   async function enqueueChange(commandName, session, fields = {}, records = {}) {
-    const occurredAt = Math.max(getNow(), getLastKnownEventAt(session, records.table));
+    const clockReading = serverClock.getUnverifiedReading();
+    const occurredAt = Math.max(serverClock.getNow(), getLastKnownEventAt(session, records.table));
     const input = { storeId: store.id, sessionId: session?.id ?? generateId(), occurredAt, ...fields };
     const command = { commandName, requestId: generateId(), input, records };
     const nextSession = applySessionCommand(session, command);
     await commandQueue.enqueueCommand({
       ...command,
+      clockReading,
       createsSession: isCreationCommand(commandName),
       tableLabel: (session ?? nextSession).tableLabel,
       subject: getCommandSubject(session, command),
@@ -44,7 +46,7 @@ export function createSessionCommands({ commandQueue, getNow, generateId, store,
 
   /** A first line takes the id of its goods, so that two devices adding the same goods extend one line. */
   function getGoodsLineId({ lines }, goods) {
-    const extendableLine = lines.find((line) => canExtendLine(line, goods, getNow()));
+    const extendableLine = lines.find((line) => canExtendLine(line, goods, serverClock.getNow()));
     return extendableLine?.id ?? (lines.some(({ id }) => id === goods.id) ? generateId() : goods.id);
   }
 

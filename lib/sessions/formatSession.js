@@ -1,3 +1,5 @@
+import { getBillTitle } from '../checkout/billLabels';
+
 function padTwoDigits(number) {
   return String(number).padStart(2, '0');
 }
@@ -13,7 +15,7 @@ export function formatTimer(durationMs) {
   return `${formatHoursMinutes(Math.floor(secondCount / 60))}:${padTwoDigits(secondCount % 60)}`;
 }
 
+/** The title of an unsettled bill, which also says when it has left its table. */
 export function formatSessionTitle(t, { tableId, tableLabel }) {
-  if (!tableLabel) return t('order.counterSale');
-  return t(tableId ? 'order.tableTitle' : 'order.detachedTitle', { label: tableLabel });
+  return tableLabel && !tableId ? t('order.detachedTitle', { label: tableLabel }) : getBillTitle(t, { tableLabel });
 }

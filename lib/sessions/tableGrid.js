@@ -14,9 +14,21 @@ export function buildTableSlots(tables, sessions) {
     });
 }
 
+/** A counter sale with nothing left on it, as when its only goods were a mistake. */
+function isBlankSale({ hasTableTime, status, lines, memberId, coupon, discount, pendingReduction }) {
+  return (
+    !hasTableTime && status === 'open' && lines.length === 0 && !(memberId || coupon || discount || pendingReduction)
+  );
+}
+
+/** A user's next counter sale continues their blank one, which after two minutes only a manager could void. */
+export function findBlankSale(sessions, userId) {
+  return sessions.find((session) => isBlankSale(session) && session.openedBy.id === userId);
+}
+
 /** Held bills, and counter sales that were left open; the oldest first. */
 export function listWaitingSessions(sessions) {
   return sessions
-    .filter(({ status, tableId }) => status === 'held' || !tableId)
+    .filter((session) => session.status === 'held' || !(session.tableId || isBlankSale(session)))
     .sort((left, right) => (left.heldAt ?? left.startedAt) - (right.heldAt ?? right.startedAt));
 }

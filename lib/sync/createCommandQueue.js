@@ -11,9 +11,10 @@ function isRetryable(error) {
  * Replays stored commands in order, one at a time. Their statuses:
  * - Queued commands go from `pending` to `acknowledged`, or to `rejected` with an `error`.
  * - Money commands whose reply was lost go from `unconfirmed` to `confirmed` with a `result`, or to `failed`.
+ * A command with a `clockReading` was dated by an unverified clock, which is checked before the command is first sent.
  * `runExclusively(callback)` keeps other browser tabs from replaying at the same time.
  */
-export function createCommandQueue({ commandLog, api, clock, isOnline, runExclusively }) {
+export function createCommandQueue({ commandLog, api, clock, serverClock, isOnline, runExclusively }) {
   let replayPromise = null;
   let retryTimer = null;
   let isStopped = false;
@@ -56,6 +57,20 @@ export function createCommandQueue({ commandLog, api, clock, isOnline, runExclus
     return true;
   }
 
+  /** Resolves like `sendCommand`. A later correction would change the input under a requestId that was sent. */
+  async function correctCommandTimes(nextCommand) {
+    try {
+      if (!serverClock.isVerified()) await api.executeQuery('getServerTime');
+    } catch (error) {
+      return handleFailure(nextCommand, error);
+    }
+    for (const { requestId, input, clockReading } of commandLog.list().filter((command) => command.clockReading)) {
+      const occurredAt = serverClock.correctTime(clockReading) ?? input.occurredAt;
+      await commandLog.update(requestId, { input: { ...input, occurredAt }, clockReading: null });
+    }
+    return true;
+  }
+
   function findNextCommand() {
     return commandLog.list().find(({ status }) => status === 'pending' || status === 'unconfirmed');
   }
@@ -64,7 +79,8 @@ export function createCommandQueue({ commandLog, api, clock, isOnline, runExclus
     // Another tab may have sent or discarded commands while this one waited for the lock.
     await commandLog.reload();
     for (let command = findNextCommand(); command && !isStopped && isOnline(); command = findNextCommand()) {
-      if (!(await sendCommand(command))) return;
+      const canContinue = await (command.clockReading ? correctCommandTimes(command) : sendCommand(command));
+      if (!canContinue) return;
     }
   }
 

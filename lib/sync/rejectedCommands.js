@@ -1,4 +1,5 @@
 const LINE_CREATION_NAMES = ['addGoodsLine', 'startCoach'];
+const COACH_COMMAND_NAMES = ['startCoach', 'stopCoach'];
 
 /** Refused commands as one `{ id, commands }` per bill, in queue order. */
 export function groupBySession(commands) {
@@ -24,20 +25,33 @@ export async function discardCommands(commandLog, commands) {
 }
 
 /**
- * Queues the lines of `commands` for `session` and discards the rest. Each keeps its requestId, so it replaces its
- * refused self in one write and can never be applied twice.
+ * The server stores a refusal under its requestId, so a moved command needs another. It is derived, so that moving one
+ * command twice applies it once. A command that crashed the server may have committed, and keeps its requestId.
  */
+function getMovedRequestId({ requestId, error }) {
+  return error.reason === 'SERVER_ERROR' ? requestId : `${requestId}-m`;
+}
+
+function buildMovedCommand(rejectedCommand, session) {
+  const { error, crashCount, input, ...command } = rejectedCommand;
+  // Goods keep their time and with it their price; a coach cannot serve a bill before it opens.
+  const isCoachCommand = COACH_COMMAND_NAMES.includes(command.commandName);
+  const occurredAt = isCoachCommand ? Math.max(input.occurredAt, session.startedAt) : input.occurredAt;
+  return {
+    ...command,
+    requestId: getMovedRequestId(rejectedCommand),
+    input: { ...input, sessionId: session.id, occurredAt },
+    tableLabel: session.tableLabel,
+  };
+}
+
+/** Queues the lines of `commands` for `session` and discards the rest. */
 export async function moveCommands({ commandLog, commandQueue }, commands, session) {
-  const movableCommands = listMovableCommands(commands);
-  for (const { error, crashCount, ...command } of movableCommands) {
-    await commandQueue.enqueueCommand({
-      ...command,
-      input: { ...command.input, sessionId: session.id },
-      tableLabel: session.tableLabel,
-    });
-  }
+  const movedCommands = listMovableCommands(commands).map((command) => buildMovedCommand(command, session));
+  for (const command of movedCommands) await commandQueue.enqueueCommand(command);
+  const movedIds = new Set(movedCommands.map(({ requestId }) => requestId));
   await discardCommands(
     commandLog,
-    commands.filter((command) => !movableCommands.includes(command)),
+    commands.filter(({ requestId }) => !movedIds.has(requestId)),
   );
 }

@@ -1,22 +1,14 @@
 import { DomainError } from '../../domain/errors.js';
-import { buildPriceHistory } from '../../domain/priceHistory.js';
 import { toCents } from '../../domain/money.js';
 import { getStoreBalancesPath } from '../../domain/paths.js';
 import { queryStoreTables } from '../../domain/queries/core.js';
-import { createTablesSchema, updateTableSchema } from '../../domain/tables/schemas.js';
+import { createTablesSchema, MAX_TABLES_PER_STORE, updateTableSchema } from '../../domain/tables/schemas.js';
 import { listTableLabels } from '../../domain/tables/tableLabels.js';
+import { buildPricingFields } from './pricingFields.js';
 
-const MAX_TABLES_PER_STORE = 500;
-
-/** The type's name and windows are copied onto the table, so that opening it reads one document. */
-async function getPricingFields({ documents }, { storeId, tableTypeId, rate }) {
+async function loadPricing({ documents }, { storeId, tableTypeId, rate }) {
   const tableType = tableTypeId && (await documents.getRequired(`tableTypes/${tableTypeId}`, { storeId }));
-  return {
-    rateCentsPerHour: toCents(rate),
-    tableTypeId,
-    tableTypeName: tableType?.name ?? null,
-    rateWindows: tableType?.rateWindows ?? [],
-  };
+  return { rateCentsPerHour: toCents(rate), tableType };
 }
 
 function assertLabelsUnused(labels, otherTables, field) {
@@ -29,9 +21,9 @@ async function handleCreateTables(context, input) {
   const { documents, services } = context;
   const { storeId } = input;
   const labels = listTableLabels(input);
-  const [existingTables, pricingFields] = await Promise.all([
+  const [existingTables, pricing] = await Promise.all([
     documents.list(queryStoreTables({ storeId })),
-    getPricingFields(context, input),
+    loadPricing(context, input),
   ]);
   if (existingTables.length + labels.length > MAX_TABLES_PER_STORE) {
     throw new DomainError('TOO_MANY', `store ${storeId} would exceed ${MAX_TABLES_PER_STORE} tables`, {
@@ -47,7 +39,7 @@ async function handleCreateTables(context, input) {
       storeId,
       label,
       position: existingTables.length + index,
-      ...pricingFields,
+      ...buildPricingFields(null, pricing, context.now),
       state: 'free',
       sessionId: null,
       freedAt: null,
@@ -75,10 +67,8 @@ async function handleUpdateTable(context, input) {
     'label',
   );
   if (active !== table.active) documents.increment(getStoreBalancesPath(storeId), { tableCount: active ? 1 : -1 });
-  const pricingFields = await getPricingFields(context, input);
-  const { rateCentsPerHour, rateWindows } = pricingFields;
-  const priceHistory = buildPriceHistory(table, { rateCentsPerHour, rateWindows }, context.now);
-  documents.update(`tables/${tableId}`, { label, active, ...pricingFields, priceHistory });
+  const pricingFields = buildPricingFields(table, await loadPricing(context, input), context.now);
+  documents.update(`tables/${tableId}`, { label, active, ...pricingFields });
 }
 
 export const createTables = { access: 'store.manage', schema: createTablesSchema, handler: handleCreateTables };

@@ -38,5 +38,5 @@ test('30 minutes at 60.00 an hour with a 5-minute pause is a table fee of 25.00'
 
   await expectText('Paid');
   await expectText('25 min × ¥60.00 / h = ¥25.00');
-  expect(Math.round(pausedMs / MINUTE_MS)).toBe(5);
+  expect(Math.floor(pausedMs / MINUTE_MS)).toBe(5);
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { callEmulatorFunction } from '../../dev/server/callEmulatorFunction.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { createTestChain, EMULATOR_PORTS } from '../support/app/createTestChain';
@@ -11,6 +12,7 @@ import {
   listPayments,
   renderSettleScreen,
 } from '../support/app/settleScreen';
+import { waitUntilQueueIsEmpty } from '../support/app/waitUntilQueueIsEmpty';
 import { settleInCash } from '../support/checkoutFixtures.js';
 import { issueCoupon } from '../support/memberFixtures.js';
 import { addGoods, changeSession } from '../support/sessionFixtures.js';
@@ -24,6 +26,18 @@ test('a split typed on a keyboard settles with Enter and shows the change', asyn
   fireEvent(screen.getByLabelText('Cash amount'), 'submitEditing');
   await expectText('Give change');
   expect(await listPayments(chain, sessionId)).toMatchObject([{ amount: '47.00' }, { reference: '4417' }]);
+});
+
+test('going back from a new receipt returns to the tables', async () => {
+  const chain = await createTestChain();
+  await createTableBill(chain, { minutes: 30 });
+  await renderApp({ chain, actor: chain.cashier, route: '/tables' });
+  await pressButton(/^T1, In use/);
+  await pressButton(/^Settle ¥/);
+  await pressButton('Mobile');
+  await expectText('Paid');
+  router.back();
+  expect(await screen.findByRole('button', { name: 'T1, Free' })).toBeOnTheScreen();
 });
 
 test('a card with a PIN is charged once the right PIN is entered', async () => {
@@ -61,6 +75,16 @@ test('offline, settling says that a connection is needed', async () => {
   const { app } = await renderSettleScreen({ price: '60' });
   await app.network.goOffline();
   expect(await screen.findByRole('button', { name: 'Connection needed' })).toBeDisabled();
+});
+
+test('offline, the bill can be held from Settle', async () => {
+  const { chain, sessionId, app } = await renderSettleScreen({ price: '60' });
+  await app.network.goOffline();
+  await pressButton('Hold');
+  await expectText('The bill is on hold');
+  await app.network.goOnline();
+  await waitUntilQueueIsEmpty();
+  expect(await chain.documents.get(`sessions/${sessionId}`)).toMatchObject({ status: 'held' });
 });
 
 test('a settlement whose reply is lost resolves to its receipt, with one payment', async () => {
@@ -119,7 +143,8 @@ async function createBillBeyondPackage(chain) {
   const { dealId } = await chain.owner.execute('saveDeal', { name: 'Two hours', packageId, ...terms });
   await chain.manager.execute('addVoucher', { storeId: chain.storeId, code: 'POOL1', dealId, ...terms });
   const sessionId = await createTableBill(chain, { minutes: 135 });
-  await changeSession(chain, sessionId, 'holdSession');
+  const { startedAt } = await chain.documents.get(`sessions/${sessionId}`);
+  await changeSession(chain, sessionId, 'holdSession', { occurredAt: startedAt + 134 * MINUTE_MS + 1 });
   return sessionId;
 }
 

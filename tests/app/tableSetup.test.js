@@ -21,6 +21,7 @@ test('a row of tables appears in the list after saving', async () => {
 test('a label that is in use is explained beside its field', async () => {
   await openTableSetup();
   await pressButton('Add tables');
+  await typeInto('First number', '1');
   await typeInto('Hourly rate', '60');
   await pressButton('Save tables');
   await expectText('There is already a table called T1.');

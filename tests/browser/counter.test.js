@@ -58,11 +58,23 @@ test('a table goes from open to receipt by keyboard and scanner', async () => {
 
   const [session] = await chain.documents.list({ path: 'sessions' });
   await page.getByText(session.receipt.number).first().waitFor();
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'T1, Free' }).waitFor();
   assert.equal(session.status, 'settled');
   assert.deepEqual(
     session.lines.map(({ name, qty }) => `${qty} ${name}`),
     ['2 Cola', '1 Peanuts'],
   );
+});
+
+test('adding a line does not move the goods tiles', async () => {
+  const { page } = await openCounter();
+  await openTableByKeyboard(page);
+  const tile = page.getByRole('button', { name: /^Add Peanuts/ });
+  const initialBox = await tile.boundingBox();
+  await page.getByRole('button', { name: /^Add Cola/ }).click();
+  await page.getByLabel('1 × Cola').waitFor();
+  assert.deepEqual(await tile.boundingBox(), initialBox);
 });
 
 test('two tabs share one queue and send each command once', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EMPTY_DRAFT, normalizeEntry, planPayments, takeRemainder } from '../../domain/checkout/paymentPlan.js';
+import { calculateRoundingDiscount } from '../../domain/checkout/reductions.js';
 
 const BILL = { amountDue: '100.00', sessionPackage: null, memberBalance: '60.00' };
 
@@ -63,4 +64,8 @@ test('typed text is kept while it can become an amount', () => {
 
 test('typed text that cannot become an amount is refused', () => {
   for (const text of ['1.234', '1.2.', '-5', 'abc', '12345678', '1,250']) assert.equal(normalizeEntry(text), null);
+});
+
+test('rounding down takes off the cents and nothing from a whole amount', () => {
+  assert.deepEqual(['209.20', '0.07', '48.00'].map(calculateRoundingDiscount), ['0.20', '0.07', '0.00']);
 });

@@ -21,7 +21,7 @@ async function createHall(testContext) {
       clock: chain.clock,
       store,
       user,
-      executeCommand: ({ commandName, input, requestId }) => user.execute(commandName, input, { requestId }),
+      executeCommand: ({ commandName, input, ...options }) => user.execute(commandName, input, options),
     });
   return { chain, cola, tables, createDevice, loadSession: (id) => chain.documents.get(`sessions/${id}`) };
 }
@@ -66,6 +66,37 @@ test('two devices that opened one table offline lose no line', async (testContex
   await devices[1].commandQueue.replayCommands();
   assert.equal((await loadSession(sessions[0].id)).lines[0].qty, 2);
   assert.deepEqual(devices[1].listStatuses(), ['acknowledged']);
+});
+
+test('a line that was refused because its bill is settled moves to another bill', async (testContext) => {
+  const { chain, cola, createDevice, loadSession } = await createHall(testContext);
+  const session = await loadSession(await openTable(chain));
+  const device = await createDevice();
+  await device.commands.addGoodsLine(session, cola);
+  await settleInCash(chain, session.id);
+  await device.goOnline();
+  const sale = await device.commands.createRetailSession();
+  await moveCommands(device, device.commandLog.list('rejected'), sale);
+  await device.commandQueue.replayCommands();
+  assert.deepEqual(device.listStatuses(), ['acknowledged', 'acknowledged']);
+  assert.equal((await loadSession(sale.id)).lines[0].name, 'Cola');
+});
+
+test('a coach who is moved to a bill that opened later starts with that bill', async (testContext) => {
+  const { chain, tables, createDevice, loadSession } = await createHall(testContext);
+  await chain.owner.execute('saveCoach', { userId: chain.coach.id, rate: '120', active: true });
+  const coach = await chain.documents.get(`coaches/${chain.coach.id}`);
+  const device = await createDevice();
+  await device.commands.startCoach(await device.commands.openSession(tables[0]), coach);
+  chain.clock.advance(MINUTE_MS);
+  const session = await loadSession(await openTable(chain));
+  await device.goOnline();
+  await moveCommands(device, device.commandLog.list('rejected'), session);
+  await device.commandQueue.replayCommands();
+  assert.deepEqual(
+    (await loadSession(session.id)).lines.map(({ startedAt }) => startedAt),
+    [TEST_START_TIME + MINUTE_MS],
+  );
 });
 
 test('the bill that the device showed offline is the bill that the server stores', async (testContext) => {

@@ -36,6 +36,30 @@ test("editing a type's windows changes the rates of its tables", async () => {
   assert.deepEqual(rateWindows, [{ weekdays: [5], startTime: '18:00', endTime: '02:00', rateCentsPerHour: 9000 }]);
 });
 
+test('a type is given to the chosen tables and taken from the others', async () => {
+  const { manager, storeId, tableIds, documents } = await createTestChain();
+  const input = { storeId, name: 'Pool', rateWindows: [WINDOW] };
+  const { tableTypeId } = await manager.execute('saveTableType', { ...input, tableIds: tableIds.slice(0, 2) });
+  await manager.execute('saveTableType', { ...input, tableTypeId, tableIds: tableIds.slice(1, 3) });
+  const tables = await documents.getAll(tableIds.map((id) => `tables/${id}`));
+  assert.deepEqual(
+    tables.map(({ tableTypeName, rateWindows }) => [tableTypeName, rateWindows.length]),
+    [
+      [null, 0],
+      ['Pool', 1],
+      ['Pool', 1],
+      [null, 0],
+    ],
+  );
+});
+
+test("a type cannot be given to another store's table", async () => {
+  const { otherManager, otherStoreId: storeId, tableIds } = await createTestChain();
+  await assert.rejects(otherManager.execute('saveTableType', { storeId, name: 'Pool', rateWindows: [], tableIds }), {
+    reason: 'NOT_FOUND',
+  });
+});
+
 test('overlapping windows are refused', async () => {
   const { manager, storeId } = await createTestChain();
   const rateWindows = [WINDOW, { ...WINDOW, weekdays: [6], startTime: '01:00' }];

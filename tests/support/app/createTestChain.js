@@ -36,7 +36,7 @@ export async function createTestChain({ startTime = TEST_START_TIME, ...options 
   return {
     ...chain,
     ...Object.fromEntries(Object.entries(accounts).map(([key, account]) => [key, createActor(account)])),
-    clock: { getTime, setTime, advance: (durationMs) => setTime(getTime() + durationMs) },
+    clock: { getTime, getUptime: getTime, setTime, advance: (durationMs) => setTime(getTime() + durationMs) },
     documents: {
       get: (path) => callHarness('getDocument', { chainId, path }),
       list: (spec) => callHarness('listDocuments', { chainId, spec }),
