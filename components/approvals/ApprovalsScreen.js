@@ -1,53 +1,43 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { queryRequests } from '../../domain/queries/core.js';
 import { useReviewScope } from '../../hooks/approvals/useReviewScope';
-import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { usePagedCollection } from '../../hooks/useSubscription';
 import { useStaff } from '../../providers/StaffContext';
-import { ListRow } from '../ui/ListRow';
 import { ResourceList } from '../ui/ResourceList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SplitView } from '../ui/SplitView';
-import { REQUEST_KINDS } from './requestKinds';
+import { RequestRow } from './RequestRow';
 import { RequestScreen } from './RequestScreen';
-import { RequestStatusBadge } from './RequestStatusBadge';
 
 const STATUSES_BY_SECTION = { pending: ['pending'], history: ['approved', 'rejected'] };
 
 export function ApprovalsScreen() {
-  const { t, formatDateTime } = useFormat();
-  const { chainStores } = useStaff();
+  const { t } = useTranslation();
+  const { store } = useStaff();
+  const storeIds = useReviewScope();
   const { isTablet } = useLayout();
   const [sectionName, setSectionName] = useState('pending');
   const [selectedId, setSelectedId] = useState(null);
-  const requests = usePagedCollection(
-    queryRequests({ storeIds: useReviewScope(), statuses: STATUSES_BY_SECTION[sectionName] }),
-  );
+  const requests = usePagedCollection(queryRequests({ storeIds, statuses: STATUSES_BY_SECTION[sectionName] }));
 
-  function renderRequest(request) {
-    const { id, kind, userName, storeId, createdAt, status } = request;
-    const store = chainStores.find((candidate) => candidate.id === storeId);
-    return (
-      <ListRow
-        icon={REQUEST_KINDS[kind].icon}
-        tone={REQUEST_KINDS[kind].tone}
-        title={`${userName} · ${t(`approvals.kinds.${kind}`)}`}
-        subtitle={`${store.name} · ${formatDateTime(createdAt, store.timezone)}`}
-        trailing={status !== 'pending' && <RequestStatusBadge request={request} />}
-        onPress={() => (isTablet ? setSelectedId(id) : router.push(`/approvals/${id}`))}
-      />
-    );
+  function openRequest({ id }) {
+    if (isTablet) setSelectedId(id);
+    else router.push(`/approvals/${id}`);
   }
 
   return (
     <SplitView
       detail={isTablet && selectedId && <RequestScreen key={selectedId} requestId={selectedId} onBack={null} />}
     >
-      <Screen scroll={false} header={<ScreenHeader title={t('approvals.title')} />}>
+      <Screen
+        scroll={false}
+        header={<ScreenHeader title={t('approvals.title')} subtitle={storeIds?.length === 1 ? store.name : null} />}
+      >
         <SegmentedControl
           options={Object.keys(STATUSES_BY_SECTION).map((value) => ({
             value,
@@ -58,7 +48,7 @@ export function ApprovalsScreen() {
         />
         <ResourceList
           resource={requests}
-          renderItem={renderRequest}
+          renderItem={(request) => <RequestRow request={request} onPress={() => openRequest(request)} />}
           empty={{
             icon: 'check-square',
             title: t(`approvals.empty.${sectionName}`),

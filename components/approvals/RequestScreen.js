@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { canReviewRequest, reviewRequestSchema } from '../../domain/approvals/review.js';
+import { useChainStore } from '../../hooks/useChainStore';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useCommandForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,12 +18,13 @@ import { ResourceScreen } from '../ui/ResourceScreen';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { REQUEST_KINDS } from './requestKinds';
+import { RequestDetails } from './RequestDetails';
 import { RequestStatusBadge } from './RequestStatusBadge';
+import { WithdrawRequestSheet } from './WithdrawRequestSheet';
 
 function RequestReview({ request, onBack }) {
   const { t, formatDateTime } = useFormat();
-  const { user, chainStores } = useStaff();
+  const { user } = useStaff();
   const { showSuccess } = useFeedback();
   const form = useCommandForm({
     commandName: 'reviewRequest',
@@ -30,8 +33,8 @@ function RequestReview({ request, onBack }) {
     initialValues: { decision: 'approved', comment: '' },
     onSuccess: (_, { decision }) => showSuccess(t(`approvals.reviewed.${decision}`)),
   });
-  const { Details } = REQUEST_KINDS[request.kind];
-  const store = chainStores.find(({ id }) => id === request.storeId);
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const store = useChainStore(request.storeId);
   const isPending = request.status === 'pending';
   const isReviewable = isPending && canReviewRequest(user, request);
 
@@ -40,7 +43,7 @@ function RequestReview({ request, onBack }) {
     await form.submitForm();
   }
 
-  const footer = isReviewable && (
+  const reviewButtons = (
     <>
       <Button
         flex={1}
@@ -59,11 +62,20 @@ function RequestReview({ request, onBack }) {
       />
     </>
   );
+  const withdrawButton = isPending && request.userId === user.id && (
+    <Button
+      flex={1}
+      variant="secondary"
+      icon="corner-up-left"
+      label={t('approvals.withdrawRequest')}
+      onPress={() => setIsWithdrawing(true)}
+    />
+  );
   return (
     <Screen
       maxWidth={sizes.formWidth}
       header={<ScreenHeader title={t(`approvals.kinds.${request.kind}`)} subtitle={store.name} onBack={onBack} />}
-      footer={footer}
+      footer={isReviewable ? reviewButtons : withdrawButton}
     >
       <RowGroup>
         <ListRow
@@ -80,7 +92,7 @@ function RequestReview({ request, onBack }) {
           />
         )}
       </RowGroup>
-      <Details request={request} />
+      <RequestDetails request={request} />
       {isPending && !isReviewable && <Banner message={t('approvals.waitingForOthers')} />}
       {isReviewable && (
         <FormBody form={form}>
@@ -91,6 +103,7 @@ function RequestReview({ request, onBack }) {
           />
         </FormBody>
       )}
+      {isWithdrawing && <WithdrawRequestSheet request={request} onClose={() => setIsWithdrawing(false)} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CorrectionSheet } from './CorrectionSheet';
 import { LeaveSheet } from './LeaveSheet';
+import { MissingPunchSheet } from './MissingPunchSheet';
 import { OwnRequestList } from './OwnRequestList';
 import { ShiftCard } from './ShiftCard';
 import { ShiftRecords } from './ShiftRecords';
@@ -39,7 +40,6 @@ export function AttendanceScreen() {
   const [sectionName, setSectionName] = useState('records');
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const openCorrection = (props) => setSheet({ name: 'correction', props });
 
   const footer = (
     <>
@@ -47,7 +47,7 @@ export function AttendanceScreen() {
         flex={1}
         variant="secondary"
         label={t('attendance.correctPunch')}
-        onPress={() => openCorrection({ storeId: store.id })}
+        onPress={() => setSheet({ name: 'correction', storeId: store.id })}
       />
       <Button flex={1} label={t('attendance.requestLeave')} onPress={() => setSheet({ name: 'leave' })} />
     </>
@@ -65,12 +65,24 @@ export function AttendanceScreen() {
         onChange={setSectionName}
       />
       {sectionName === 'records' ? (
-        <OwnRecords onPressShift={(shift) => setSheet({ name: 'shift', props: { shift } })} />
+        <OwnRecords onPressShift={(shift) => setSheet({ name: 'shift', shift })} />
       ) : (
         <OwnRequestList />
       )}
-      {sheet?.name === 'shift' && <ShiftSheet {...sheet.props} onCorrect={openCorrection} onClose={closeSheet} />}
-      {sheet?.name === 'correction' && <CorrectionSheet {...sheet.props} onClose={closeSheet} />}
+      {sheet?.name === 'shift' && (
+        <ShiftSheet
+          shift={sheet.shift}
+          onFixTime={(punch) => setSheet({ name: 'correction', storeId: sheet.shift.storeId, punch })}
+          onAddTime={(punch) => setSheet({ name: 'missingPunch', storeId: sheet.shift.storeId, punch })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'correction' && (
+        <CorrectionSheet storeId={sheet.storeId} replacedPunch={sheet.punch} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'missingPunch' && (
+        <MissingPunchSheet storeId={sheet.storeId} punch={sheet.punch} onClose={closeSheet} />
+      )}
       {sheet?.name === 'leave' && <LeaveSheet onClose={closeSheet} />}
     </Screen>
   );

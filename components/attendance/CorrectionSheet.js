@@ -1,31 +1,29 @@
 import { CORRECTION_WINDOW_DAYS } from '../../domain/attendance/requestRules.js';
 import { PUNCH_TYPES, requestCorrectionSchema } from '../../domain/attendance/schemas.js';
 import { addDays, getWallClock } from '../../domain/time.js';
+import { useChainStore } from '../../hooks/useChainStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockValue } from '../../hooks/useNow';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useStaff } from '../../providers/StaffContext';
 import { ChoiceField } from '../form/ChoiceField';
+import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
-import { PunchTimeFields } from './PunchTimeFields';
+import { TimeField } from '../form/TimeField';
 
-/** Requests a missing punch near the instant `at`, or with `replacesPunchId` a new time for the punch made then. */
-export function CorrectionSheet({ storeId, type = 'in', at, replacesPunchId = null, onClose }) {
+/** Requests a punch at any date and time, or with `replacedPunch` a new time for that one. */
+export function CorrectionSheet({ storeId, replacedPunch, onClose }) {
   const { t, formatDateTime } = useFormat();
-  const { timezone } = useStaff().chainStores.find((store) => store.id === storeId);
+  const { timezone } = useChainStore(storeId);
   const calendarDate = useClockValue((now) => getWallClock({ timestampMs: now, timezone }).date);
-  const wallClock = at && getWallClock({ timestampMs: at, timezone });
+  const { date, time } = replacedPunch
+    ? getWallClock({ timestampMs: replacedPunch.at, timezone })
+    : { date: addDays(calendarDate, -1), time: '' };
   const form = useSaveForm({
     commandName: 'requestCorrection',
     schema: requestCorrectionSchema,
-    input: { storeId, replacesPunchId },
-    initialValues: {
-      type,
-      date: wallClock ? [wallClock.date, calendarDate].sort()[0] : addDays(calendarDate, -1),
-      time: replacesPunchId ? wallClock.time : '',
-      reason: '',
-    },
+    input: { storeId, replacesPunchId: replacedPunch?.id ?? null },
+    initialValues: { type: replacedPunch?.type ?? 'in', date, time, reason: '' },
     successMessage: t('attendance.requestSent'),
     onClose,
   });
@@ -34,14 +32,14 @@ export function CorrectionSheet({ storeId, type = 'in', at, replacesPunchId = nu
       form={form}
       title={t('attendance.correctPunch')}
       subtitle={
-        replacesPunchId
-          ? t(`attendance.replaces.${type}`, { time: formatDateTime(at, timezone) })
+        replacedPunch
+          ? t(`attendance.replaces.${replacedPunch.type}`, { time: formatDateTime(replacedPunch.at, timezone) })
           : t('attendance.correctionHint', { limit: CORRECTION_WINDOW_DAYS })
       }
       submitLabel={t('attendance.sendRequest')}
       onClose={onClose}
     >
-      {!replacesPunchId && (
+      {!replacedPunch && (
         <ChoiceField
           name="type"
           label={t('attendance.missedPunch')}
@@ -52,7 +50,13 @@ export function CorrectionSheet({ storeId, type = 'in', at, replacesPunchId = nu
           }))}
         />
       )}
-      <PunchTimeFields minDate={addDays(calendarDate, -CORRECTION_WINDOW_DAYS)} maxDate={calendarDate} />
+      <DateField
+        name="date"
+        label={t('common.date')}
+        minDate={addDays(calendarDate, -CORRECTION_WINDOW_DAYS)}
+        maxDate={calendarDate}
+      />
+      <TimeField name="time" label={t('attendance.time')} />
       <TextField name="reason" label={t('common.reason')} placeholder={t('attendance.correctionReasonExample')} />
     </FormSheet>
   );

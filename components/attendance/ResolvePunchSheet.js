@@ -1,14 +1,19 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { completeShiftSchema, dismissPunchSchema } from '../../domain/attendance/schemas.js';
-import { addDays } from '../../domain/time.js';
+import { getPairingDate } from '../../domain/attendance/shifts.js';
+import { usePairingRequest } from '../../hooks/attendance/usePairingRequest';
+import { useChainStore } from '../../hooks/useChainStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { formatShiftTimes } from '../../lib/attendance/formatAttendance';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
+import { Banner } from '../ui/Banner';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
-import { PunchTimeFields } from './PunchTimeFields';
+import { MissingPunchField } from './MissingPunchField';
 
 const SCHEMAS_BY_COMMAND = { completeShift: completeShiftSchema, dismissPunch: dismissPunchSchema };
 
@@ -16,16 +21,28 @@ const SCHEMAS_BY_COMMAND = { completeShift: completeShiftSchema, dismissPunch: d
 export function ResolvePunchSheet({ shift, onClose }) {
   const format = useFormat();
   const { t, formatDate } = format;
+  const { timezone } = useChainStore(shift.storeId);
+  const punch = shift.clockIn ?? shift.clockOut;
+  const request = usePairingRequest({ userId: shift.userId, storeId: shift.storeId, punch });
   const [commandName, setCommandName] = useState('completeShift');
   const isDismissing = commandName === 'dismissPunch';
   const form = useSaveForm({
     commandName,
     schema: SCHEMAS_BY_COMMAND[commandName],
-    input: { punchId: shift.id },
-    initialValues: { date: shift.date, time: '', reason: '' },
-    successMessage: t('common.saved'),
+    initialValues: { time: '', reason: '' },
+    toInput: (values) => ({
+      ...values,
+      punchId: punch.id,
+      date: getPairingDate({ punch, time: values.time, timezone }),
+    }),
     onClose,
   });
+
+  function openRequest() {
+    onClose();
+    router.push(`/approvals/${request.id}`);
+  }
+
   const options = [
     { value: 'completeShift', label: t(`attendance.addPunch.${shift.clockIn ? 'out' : 'in'}`) },
     { value: 'dismissPunch', label: t('attendance.dismissPunch') },
@@ -34,15 +51,22 @@ export function ResolvePunchSheet({ shift, onClose }) {
     <FormSheet
       form={form}
       title={shift.userName}
-      subtitle={`${formatDate(shift.date, 'medium')} · ${formatShiftTimes(format, shift)}`}
+      subtitle={joinDetails([formatDate(shift.date, 'medium'), formatShiftTimes(format, shift, timezone)])}
       isDestructive={isDismissing}
       onClose={onClose}
     >
+      {request && (
+        <Banner
+          icon="send"
+          message={t('attendance.correctionWaiting', { name: shift.userName })}
+          onPress={openRequest}
+        />
+      )}
       <SegmentedControl options={options} value={commandName} onChange={setCommandName} />
       {isDismissing ? (
         <Text color="muted">{t('attendance.dismissPunchHint')}</Text>
       ) : (
-        <PunchTimeFields minDate={addDays(shift.date, -1)} maxDate={addDays(shift.date, 2)} />
+        <MissingPunchField punch={punch} timezone={timezone} />
       )}
       <TextField name="reason" label={t('common.reason')} />
     </FormSheet>

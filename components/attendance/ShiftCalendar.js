@@ -1,4 +1,5 @@
 import { isMissingPunch } from '../../domain/attendance/shifts.js';
+import { getMonth } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { radius, spacing } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
@@ -38,7 +39,7 @@ export function ShiftCalendar({ month, shifts, leaveDates, selectedDate, onSelec
         markingType="multi-dot"
         markedDates={markedDates}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
-        onMonthChange={({ dateString }) => onChangeMonth(dateString.slice(0, 7))}
+        onMonthChange={({ dateString }) => onChangeMonth(getMonth(dateString))}
       />
       <Row gap="md" justify="center" wrap>
         {Object.keys(datesByMark).map((mark) => (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useShiftStatus } from '../../hooks/attendance/useShiftStatus';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -15,6 +14,7 @@ import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { MissedClockOutBanner } from './MissedClockOutBanner';
 
 function ShiftSummary({ status, latestPunch, minutes }) {
   const { t, formatMinutes, formatTime, formatDateTime } = useFormat();
@@ -33,7 +33,9 @@ function ShiftSummary({ status, latestPunch, minutes }) {
       </Text>
       <Text variant="meta" color="muted">
         {latestPunch
-          ? t(`attendance.punchedAt.${latestPunch.type}`, { time: formatPunchTime(latestPunch.at) })
+          ? t(status === 'missing_out' ? 'attendance.lastClockIn' : `attendance.punchedAt.${latestPunch.type}`, {
+              time: formatPunchTime(latestPunch.at),
+            })
           : t('attendance.firstShiftHint')}
       </Text>
     </Column>
@@ -80,20 +82,14 @@ export function ShiftCard() {
     );
   }
 
-  const { status } = resource.data;
+  const { status, latestPunch } = resource.data;
   return (
     <Card gap="sm" style={{ padding: spacing.md }}>
       <Row gap="sm">
         <ShiftSummary {...resource.data} />
         <ClockButton type={status === 'running' ? 'out' : 'in'} />
       </Row>
-      {status === 'missing_out' && (
-        <Banner
-          tone="warning"
-          message={t('attendance.forgotClockOut')}
-          onPress={() => router.navigate('/attendance')}
-        />
-      )}
+      {status === 'missing_out' && <MissedClockOutBanner punch={latestPunch} />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { StatCard } from '../ui/StatCard';
 import { ShiftCalendar } from './ShiftCalendar';
 import { ShiftRow } from './ShiftRow';
 
-/** One user's month on a calendar above its shifts. Tapping a date narrows the list to it. */
+/** One user's month on a calendar above its shifts. Tapping a date opens its only shift, or narrows the list to it. */
 export function ShiftRecords({ userId, storeId, month, leaveDates, header, onChangeMonth, onPressShift }) {
   const { t, formatDate, formatMinutes, formatCount } = useFormat();
   const resource = useMonthShifts({ userId, storeId, month });
@@ -19,6 +19,12 @@ export function ShiftRecords({ userId, storeId, month, leaveDates, header, onCha
   const shifts = resource.data ?? [];
   const missedCount = shifts.filter(isMissingPunch).length;
   const isLeaveSelected = Boolean(leaveDates?.includes(selectedDate));
+
+  function handleSelectDate(date) {
+    const dayShifts = shifts.filter((shift) => shift.date === date);
+    if (onPressShift && dayShifts.length === 1) onPressShift(dayShifts[0]);
+    else setSelectedDate(date === selectedDate ? null : date);
+  }
 
   function handleChangeMonth(nextMonth) {
     setSelectedDate(null);
@@ -33,7 +39,7 @@ export function ShiftRecords({ userId, storeId, month, leaveDates, header, onCha
         shifts={shifts}
         leaveDates={leaveDates}
         selectedDate={selectedDate}
-        onSelectDate={(date) => setSelectedDate(date === selectedDate ? null : date)}
+        onSelectDate={handleSelectDate}
         onChangeMonth={handleChangeMonth}
       />
       {shifts.length > 0 && (

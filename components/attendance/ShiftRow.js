@@ -1,3 +1,4 @@
+import { useChainStore } from '../../hooks/useChainStore';
 import { useFormat } from '../../hooks/useFormat';
 import { formatShiftTimes } from '../../lib/attendance/formatAttendance';
 import { joinDetails } from '../../lib/i18n/joinDetails';
@@ -14,9 +15,14 @@ const STATUS_ICONS = {
 export function ShiftRow({ shift, showsName = false, onPress }) {
   const format = useFormat();
   const { t, formatDate, formatMinutes } = format;
+  const { timezone } = useChainStore(shift.storeId);
   const dateText = formatDate(shift.date, 'medium');
   const isCorrected = [shift.clockIn, shift.clockOut].some((punch) => punch?.source === 'correction');
-  const details = [showsName && dateText, formatShiftTimes(format, shift), isCorrected && t('attendance.corrected')];
+  const details = [
+    showsName && dateText,
+    formatShiftTimes(format, shift, timezone),
+    isCorrected && t('attendance.corrected'),
+  ];
   return (
     <ListRow
       {...STATUS_ICONS[shift.status]}

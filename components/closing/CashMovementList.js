@@ -1,5 +1,6 @@
 import { negateAmount } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -13,7 +14,7 @@ export function CashMovementList({ movements }) {
           icon={kind === 'pay_in' ? 'arrow-down-left' : 'arrow-up-right'}
           tone={kind === 'pay_in' ? 'accent' : 'warning'}
           title={reason}
-          subtitle={`${formatTime(at)} · ${byUserName}`}
+          subtitle={joinDetails([formatTime(at), byUserName])}
           value={formatSignedMoney(kind === 'pay_in' ? amount : negateAmount(amount))}
         />
       ))}

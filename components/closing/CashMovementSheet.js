@@ -28,7 +28,7 @@ export function CashMovementSheet({ shift, kind, onClose }) {
       submitLabel={amount ? `${title} ${formatMoney(amount)}` : title}
       onClose={onClose}
     >
-      <AmountField name="amount" label={t('common.amount')} />
+      <AmountField name="amount" label={t('common.amount')} autoFocus />
       <TextField name="reason" label={t('common.reason')} placeholder={t(`closing.movements.${kind}.example`)} />
     </FormSheet>
   );

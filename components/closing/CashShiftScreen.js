@@ -3,6 +3,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { describeVariance, formatShiftHours } from '../../lib/closing/formatClosing';
 import { sizes } from '../../lib/design/tokens';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -24,7 +25,7 @@ function CountedShiftRow({ shift, onPress }) {
   return (
     <ListRow
       title={shift.openedByName}
-      subtitle={`${format.formatDate(shift.businessDate)} · ${formatShiftHours(format, shift)}`}
+      subtitle={joinDetails([format.formatDate(shift.businessDate), formatShiftHours(format, shift)])}
       value={label}
       valueColor={tone}
       valueDetail={format.formatMoney(shift.countedAmount)}

@@ -56,10 +56,11 @@ export function CloseDaySheet({ day, onClose }) {
       <AmountField
         name="providerMobileTotal"
         label={t('closing.providerTotalLabel')}
+        placeholder={t('closing.optional')}
         hint={t('closing.providerTotalHint', { amount: formatMoney(recordedAmount) })}
       />
       <MobileComparison recordedAmount={recordedAmount} typedAmount={form.values.providerMobileTotal} />
-      <TextField name="note" label={t('common.note')} />
+      <TextField name="note" label={t('common.note')} placeholder={t('closing.optional')} />
     </FormSheet>
   );
 }

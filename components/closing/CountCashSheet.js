@@ -25,8 +25,13 @@ export function CountCashSheet({ shift, onCounted, onClose }) {
       submitLabel={amount ? t('closing.endShiftWith', { amount: formatMoney(amount) }) : t('closing.endShift')}
       onClose={onClose}
     >
-      <AmountField name="countedAmount" label={t('closing.cashInDrawer')} hint={t('closing.cashInDrawerHint')} />
-      <TextField name="note" label={t('closing.handoverNote')} />
+      <AmountField
+        name="countedAmount"
+        label={t('closing.cashInDrawer')}
+        hint={t('closing.cashInDrawerHint')}
+        autoFocus
+      />
+      <TextField name="note" label={t('closing.handoverNote')} placeholder={t('closing.optional')} />
     </FormSheet>
   );
 }

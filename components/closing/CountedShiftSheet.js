@@ -20,7 +20,7 @@ export function CountedShiftSheet({ shift, onClose }) {
   return (
     <Sheet
       title={t('closing.shiftOf', { name: shift.openedByName })}
-      subtitle={`${formatDate(shift.businessDate, 'medium')} · ${formatShiftHours(format, shift)}`}
+      subtitle={joinDetails([formatDate(shift.businessDate, 'medium'), formatShiftHours(format, shift)])}
       footer={<Button flex={1} label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >

@@ -8,6 +8,8 @@ import { useServices } from '../../providers/ServicesProvider';
 import { useStaff } from '../../providers/StaffContext';
 import { Button } from '../ui/Button';
 import { CloseDaySheet } from './CloseDaySheet';
+import { CountCashSheet } from './CountCashSheet';
+import { CountedShiftSheet } from './CountedShiftSheet';
 import { ReopenDaySheet } from './ReopenDaySheet';
 
 function ClosedDayButtons({ day, onReopen }) {
@@ -51,26 +53,38 @@ function ResumeCloseButton({ day }) {
   return <Button flex={1} icon="lock" label={t('closing.finishClosing')} onPress={handlePress} />;
 }
 
+function OpenDayButton({ day, onCount, onCloseDay }) {
+  const { t, formatDate } = useFormat();
+  if (day.uncountedShift) return <Button flex={1} icon="inbox" label={t('closing.countDrawer')} onPress={onCount} />;
+  const label = t('closing.closeDate', { day: formatDate(day.date, 'medium') });
+  return <Button flex={1} icon="lock" label={label} onPress={onCloseDay} />;
+}
+
 /** The footer for a `getDailyClose` result. */
 export function DayActions({ day }) {
-  const { t, formatDate } = useFormat();
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
   return (
     <>
       {day.status === 'open' && (
-        <Button
-          flex={1}
-          icon="lock"
-          label={t('closing.closeDate', { day: formatDate(day.date, 'medium') })}
-          disabled={day.uncountedShift !== null}
-          onPress={() => setSheetName('close')}
+        <OpenDayButton
+          day={day}
+          onCount={() => setSheet({ name: 'count', shift: day.uncountedShift })}
+          onCloseDay={() => setSheet({ name: 'close' })}
         />
       )}
       {day.status === 'closing' && <ResumeCloseButton day={day} />}
-      {day.status === 'closed' && <ClosedDayButtons day={day} onReopen={() => setSheetName('reopen')} />}
-      {sheetName === 'close' && <CloseDaySheet day={day} onClose={closeSheet} />}
-      {sheetName === 'reopen' && <ReopenDaySheet day={day} onClose={closeSheet} />}
+      {day.status === 'closed' && <ClosedDayButtons day={day} onReopen={() => setSheet({ name: 'reopen' })} />}
+      {sheet?.name === 'count' && (
+        <CountCashSheet
+          shift={sheet.shift}
+          onCounted={(shift) => setSheet({ name: 'counted', shift })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'counted' && <CountedShiftSheet shift={sheet.shift} onClose={closeSheet} />}
+      {sheet?.name === 'close' && <CloseDaySheet day={day} onClose={closeSheet} />}
+      {sheet?.name === 'reopen' && <ReopenDaySheet day={day} onClose={closeSheet} />}
     </>
   );
 }

@@ -40,12 +40,7 @@ export function DayStatus({ day }) {
       </Card>
       {status === 'closing' && <Banner tone="warning" message={t('closing.interrupted')} />}
       {uncountedShift && (
-        <Banner
-          tone="warning"
-          message={t('errors.CASH_SHIFT_UNCOUNTED', { name: uncountedShift.openedByName })}
-          actionLabel={t('closing.count')}
-          onPress={() => router.push('/cash-shift')}
-        />
+        <Banner tone="warning" message={t('errors.CASH_SHIFT_UNCOUNTED', { name: uncountedShift.openedByName })} />
       )}
       {reversedBills.map(({ sessionId, amount }) => (
         <Banner

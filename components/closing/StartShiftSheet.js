@@ -22,7 +22,13 @@ export function StartShiftSheet({ previousShift, onClose }) {
     : t('closing.floatHint');
   return (
     <FormSheet form={form} title={t('closing.startShift')} submitLabel={t('closing.start')} onClose={onClose}>
-      <AmountField name="openingFloat" label={t('closing.openingFloat')} hint={hint} submitsForm />
+      <AmountField
+        name="openingFloat"
+        label={t('closing.openingFloat')}
+        hint={hint}
+        autoFocus={!previousShift}
+        submitsForm
+      />
     </FormSheet>
   );
 }

@@ -18,6 +18,8 @@ const APPEARANCE_BY_TOPIC = {
   approved: { icon: 'check', tone: 'accent' },
   rejected: { icon: 'x', tone: 'danger' },
   lowStock: { icon: 'package', tone: 'held' },
+  outOfStock: { icon: 'package', tone: 'danger' },
+  payslipReady: { icon: 'credit-card', tone: 'accent' },
 };
 const DEFAULT_APPEARANCE = { icon: 'bell', tone: 'info' };
 
@@ -36,7 +38,7 @@ export function InboxScreen() {
         title={formatMessage(title.key, title.params)}
         subtitle={`${formatMessage(body.key, body.params)}\n${formatDateTime(createdAt)}`}
         trailing={readAt === null && <Badge label={t('inbox.new')} tone="info" />}
-        hasChevron={Boolean(route)}
+        hasChevron={Boolean(route) && readAt !== null}
         onPress={() => openMessage(message)}
       />
     );

@@ -19,7 +19,6 @@ export function BasePaySheet({ settings, payRate, onClose }) {
     schema: saveBasePaySchema,
     input: { userId },
     initialValues: payRate ?? { basis: payRates.at(-1)?.basis ?? 'monthly', amount: '', effectiveDate: today },
-    successMessage: t('common.saved'),
     onClose,
   });
   const removeAction = useRemoveAction({

@@ -14,7 +14,6 @@ export function CoachPriceSheet({ settings, onClose }) {
     schema: saveCoachSchema,
     input: { userId },
     initialValues: { rate: coach ? fromCents(coach.rateCentsPerHour) : '', active: coach?.isOffered ?? true },
-    successMessage: t('common.saved'),
     onClose,
   });
   return (

@@ -1,15 +1,15 @@
+import { useChainStore } from '../../hooks/useChainStore';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatCommissionRule } from '../../lib/payroll/formatPay';
-import { useStaff } from '../../providers/StaffContext';
 import { ListRow } from '../ui/ListRow';
 import { ResourceList } from '../ui/ResourceList';
 import { Sheet } from '../ui/Sheet';
 
 function ServiceRow({ service }) {
   const { t, formatDate, formatMoney, formatMinutes } = useFormat();
-  const { name: storeName } = useStaff().chainStores.find((store) => store.id === service.storeId);
+  const { name: storeName } = useChainStore(service.storeId);
   const { isReversal, isAfterFinalising, tableLabel } = service;
   const details = [
     storeName,
@@ -38,7 +38,7 @@ export function CoachServicesSheet({ line, onClose }) {
     <Sheet
       scroll={false}
       title={t('payroll.services')}
-      subtitle={`${formatMonth(line.period)} · ${formatCommissionRule(format, line.services.rule)}`}
+      subtitle={joinDetails([formatMonth(line.period), formatCommissionRule(format, line.services.rule)])}
       onClose={onClose}
     >
       <ResourceList

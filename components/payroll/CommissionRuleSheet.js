@@ -15,7 +15,6 @@ export function CommissionRuleSheet({ coachId, rule, onClose }) {
     schema: saveCommissionRuleSchema,
     input: { coachId },
     initialValues: { basis: rule?.basis ?? 'service_revenue', rate: rule?.rate ?? '' },
-    successMessage: t('common.saved'),
     onClose,
   });
   const removeAction = useRemoveAction({

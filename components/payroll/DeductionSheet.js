@@ -1,6 +1,7 @@
 import { addDeductionSchema } from '../../domain/payroll/schemas.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { AmountField } from '../form/AmountField';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
@@ -12,17 +13,16 @@ export function DeductionSheet({ line, onClose }) {
     schema: addDeductionSchema,
     input: { userId: line.userId, month: line.period },
     initialValues: { amount: '', reason: '' },
-    successMessage: t('common.saved'),
     onClose,
   });
   return (
     <FormSheet
       form={form}
       title={t('payroll.addDeduction')}
-      subtitle={`${line.userName} · ${formatMonth(line.period)}`}
+      subtitle={joinDetails([line.userName, formatMonth(line.period)])}
       onClose={onClose}
     >
-      <AmountField name="amount" label={t('common.amount')} />
+      <AmountField name="amount" label={t('common.amount')} autoFocus />
       <TextField name="reason" label={t('common.reason')} hint={t('payroll.deductionHint', { name: line.userName })} />
     </FormSheet>
   );

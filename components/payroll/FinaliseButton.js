@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -11,7 +12,8 @@ export function FinaliseButton({ month, payroll }) {
   const { showSuccess } = useFeedback();
   const finalisePayroll = useCommand('finalisePayroll');
   const [isConfirming, setIsConfirming] = useState(false);
-  const { totals, refusal } = payroll.data;
+  const { lines, totals, refusal } = payroll.data;
+  const unpaidLines = lines.filter((line) => line.workedMinutes > 0 && !line.hasBasePay);
   const monthName = formatMonth(month);
 
   async function handleConfirm() {
@@ -41,7 +43,14 @@ export function FinaliseButton({ month, payroll }) {
           confirmLabel={t('payroll.finalise')}
           onConfirm={handleConfirm}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {unpaidLines.length > 0 && (
+            <Banner
+              tone="warning"
+              message={t('payroll.workedWithoutPay', { count: unpaidLines.length, name: unpaidLines[0].userName })}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

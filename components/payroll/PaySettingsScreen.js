@@ -33,6 +33,7 @@ function PayRateList({ payRates, lastFinalisedMonth, onEdit }) {
           tone="warning"
           title={t('payroll.noBasePay')}
           subtitle={t('payroll.setBasePayHint')}
+          onPress={onEdit ? () => onEdit() : undefined}
         />
       )}
       {[...payRates].reverse().map((payRate) => (

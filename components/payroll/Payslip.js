@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { sumShiftMinutes } from '../../domain/attendance/shifts.js';
 import { negateAmount } from '../../domain/money.js';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatCommissionFormula, formatItemFormula } from '../../lib/payroll/formatPay';
 import { ShiftRow } from '../attendance/ShiftRow';
 import { EmptyState } from '../ui/EmptyState';
@@ -52,7 +53,7 @@ function BaseSection({ line }) {
       {isListingShifts && (
         <Sheet
           title={t('attendance.shifts')}
-          subtitle={`${formatMonth(line.period)} · ${workedText}`}
+          subtitle={joinDetails([formatMonth(line.period), workedText])}
           onClose={() => setIsListingShifts(false)}
         >
           <RowGroup>
@@ -85,7 +86,7 @@ function CommissionSection({ line }) {
           icon="target"
           tone="held"
           title={t('payroll.serviceCount', { count: services.serviceCount })}
-          subtitle={`${formatMinutes(services.billedMinutes)} · ${formatMoney(services.serviceRevenue)}`}
+          subtitle={joinDetails([formatMinutes(services.billedMinutes), formatMoney(services.serviceRevenue)])}
           onPress={() => setIsListingServices(true)}
         />
       </RowGroup>

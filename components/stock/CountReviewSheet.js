@@ -1,3 +1,4 @@
+import { isPositiveAmount } from '../../domain/money.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { Button } from '../ui/Button';
@@ -14,7 +15,7 @@ function getVarianceTone(varianceQty) {
 
 /** Shows the variance that the `countStock` input `count` would record. */
 export function CountReviewSheet({ count, onConfirm, onClose }) {
-  const { t, formatMoney, formatQty, formatQtyChange } = useStockFormat();
+  const { t, formatMoney, formatSignedMoney, formatQty, formatQtyChange } = useStockFormat();
   const preview = useServerQuery('previewStockCount', count);
 
   function renderLine({ goodsId, name, countedQty, expectedQty, servedQty, varianceQty }) {
@@ -47,7 +48,11 @@ export function CountReviewSheet({ count, onConfirm, onClose }) {
       <ResourceView resource={preview}>
         {({ lines, varianceAmount }) => (
           <>
-            <ValueRow isTotal label={t('stock.varianceAtCost')} value={formatMoney(varianceAmount)} />
+            <ValueRow
+              isTotal
+              label={t('stock.varianceAtCost')}
+              value={(isPositiveAmount(varianceAmount) ? formatSignedMoney : formatMoney)(varianceAmount)}
+            />
             <RowGroup>{lines.map(renderLine)}</RowGroup>
           </>
         )}

@@ -9,7 +9,8 @@ import { ResourceList } from '../ui/ResourceList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
-import { GoodsPrices, GoodsQuantities } from './GoodsFacts';
+import { GoodsPrices } from './GoodsPrices';
+import { GoodsQuantities } from './GoodsQuantities';
 import { MoveRow } from './MoveRow';
 import { StockShortcuts } from './StockShortcuts';
 

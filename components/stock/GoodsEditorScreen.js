@@ -51,7 +51,7 @@ function GoodsForm({ goods, cost, categories }) {
       title={t(goods ? 'stock.editGoods' : 'stock.addGoods')}
       subtitle={t(goods ? 'stock.editGoodsHint' : 'stock.addGoodsHint')}
     >
-      <TextField name="name" label={t('common.name')} placeholder={t('stock.nameExample')} />
+      <TextField name="name" label={t('common.name')} placeholder={t('stock.nameExample')} autoFocus={!goods} />
       <CategoryField categories={categories} />
       <Grid gap="sm">
         <AmountField name="price" label={t('stock.price')} />

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { MAX_LINE_COUNT } from '../../domain/stock/schemas.js';
 import { useGoodsSearch } from '../../hooks/stock/useGoodsSearch';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
@@ -56,7 +57,9 @@ export function GoodsPickerSheet({ stock: { goods, categories }, selectedIds, ge
   return (
     <Sheet
       title={t('stock.chooseGoods')}
-      subtitle={t('stock.selectedCount', { count: selectedIds.length })}
+      subtitle={t(selectedIds.length < MAX_LINE_COUNT ? 'stock.selectedCount' : 'stock.selectedMaximum', {
+        count: selectedIds.length,
+      })}
       scroll={false}
       footer={footer}
       onClose={onClose}

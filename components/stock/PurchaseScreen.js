@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { calculatePurchaseTotal } from '../../domain/stock/calculatePurchaseTotal.js';
-import { MAX_LINE_COUNT, receivePurchaseSchema } from '../../domain/stock/schemas.js';
+import { receivePurchaseSchema } from '../../domain/stock/schemas.js';
 import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
@@ -33,7 +33,7 @@ function PurchaseForm({ stock, goodsId, qty = '' }) {
   });
   const { warehouseId, lines } = form.values;
   const quantities = mapWarehouseQuantities(stock.levels, warehouseId);
-  const goodsIds = lines.slice(0, MAX_LINE_COUNT).map((line) => line.goodsId);
+  const goodsIds = lines.map((line) => line.goodsId);
   const lastCosts =
     useServerQuery('getGoodsCosts', goodsIds.length > 0 ? { goodsIds } : null).data?.costsByGoodsId ?? {};
 

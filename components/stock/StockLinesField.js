@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_LINE_COUNT } from '../../domain/stock/schemas.js';
 import { useFormField } from '../../hooks/useFormField';
 import { stockSizes } from '../../lib/design/stock';
 import { spacing } from '../../lib/design/tokens';
@@ -25,7 +26,8 @@ export function StockLinesField({ stock, qtyName = 'qty', qtyLabel, getDetail, r
 
   function addLines(goodsIds) {
     const newIds = goodsIds.filter((goodsId) => !selectedIds.includes(goodsId));
-    setValue([...lines, ...newIds.map((goodsId) => ({ goodsId, [qtyName]: '' }))]);
+    const nextLines = [...lines, ...newIds.map((goodsId) => ({ goodsId, [qtyName]: '' }))];
+    setValue(nextLines.slice(0, MAX_LINE_COUNT));
   }
 
   function removeLine(goodsId) {

@@ -6,9 +6,11 @@ import { useCollection } from '../../hooks/useSubscription';
 import { useStaff } from '../../providers/StaffContext';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
+import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { ResourceView } from '../ui/ResourceView';
 import { RowGroup } from '../ui/RowGroup';
+import { Text } from '../ui/Text';
 import { ValueRow } from '../ui/ValueRow';
 
 export function TransferRequestDetails({ request: { storeId, status, payload } }) {
@@ -39,7 +41,7 @@ export function TransferRequestDetails({ request: { storeId, status, payload } }
     <ResourceView resource={useWarehouses()} showsAge={false}>
       {(warehouses) => (
         <Column>
-          <Card isSubtle>
+          <Card>
             <ValueRow
               label={t('stock.fromWarehouse')}
               value={formatWarehouse(warehouses.find(({ id }) => id === fromWarehouseId))}
@@ -48,7 +50,12 @@ export function TransferRequestDetails({ request: { storeId, status, payload } }
               label={t('stock.toWarehouse')}
               value={formatWarehouse(warehouses.find(({ id }) => id === toWarehouseId))}
             />
-            {note ? <ValueRow label={t('common.note')} value={note} /> : null}
+            {note ? (
+              <>
+                <Divider />
+                <Text>{note}</Text>
+              </>
+            ) : null}
           </Card>
           <RowGroup>{lines.map(renderLine)}</RowGroup>
         </Column>

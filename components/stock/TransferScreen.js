@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ACCESS } from '../../domain/permissions.js';
 import { transferStockSchema } from '../../domain/stock/schemas.js';
 import { mapWarehouseQuantities } from '../../domain/stock/stockLevels.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
-import { useSaveForm } from '../../hooks/useSaveForm';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useCommandForm } from '../../hooks/useForm';
 import { goBack } from '../../lib/navigation';
 import { listLinkedGoodsIds } from '../../lib/stock/stockRoutes';
+import { useStaff } from '../../providers/StaffContext';
 import { FormScreen } from '../form/FormScreen';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
@@ -16,10 +20,12 @@ import { WarehouseField } from './WarehouseField';
 
 function TransferForm({ stock, goodsId }) {
   const { t, formatQty, formatWarehouse } = useStockFormat();
+  const { can } = useStaff();
+  const { showSuccess } = useFeedback();
   const { store, warehouses, storeWarehouses } = stock;
   // Most transfers refill the sales floor from the store's own reserve.
   const reserveWarehouse = storeWarehouses.find((warehouse) => !warehouse.isSales);
-  const form = useSaveForm({
+  const form = useCommandForm({
     commandName: 'transferStock',
     schema: transferStockSchema,
     input: { storeId: store.id },
@@ -29,8 +35,12 @@ function TransferForm({ stock, goodsId }) {
       lines: listLinkedGoodsIds(stock.goods, goodsId).map((id) => ({ goodsId: id, qty: '' })),
       note: '',
     },
-    successMessage: t('stock.transferRequested'),
-    onClose: goBack,
+    onSuccess({ requestId }) {
+      showSuccess(t('stock.transferRequested'));
+      // The owner reviews their own request, so it opens at once.
+      if (can(ACCESS.owner)) router.replace(`/approvals/${requestId}`);
+      else goBack();
+    },
   });
   const { fromWarehouseId } = form.values;
   const quantities = mapWarehouseQuantities(stock.levels, fromWarehouseId);

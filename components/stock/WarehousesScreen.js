@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { saveWarehouseSchema } from '../../domain/stock/schemas.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { mapResource } from '../../lib/resourceState';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
@@ -27,7 +28,10 @@ export function WarehousesScreen() {
         icon={warehouse.isSales ? 'shopping-bag' : 'home'}
         tone={warehouse.isSales ? 'accent' : 'neutral'}
         title={warehouse.label}
-        subtitle={`${t('stock.goodsCount', { count: levels.length })} · ${t('stock.inStock', { qty: formatQty(unitCount) })}`}
+        subtitle={joinDetails([
+          t('stock.goodsCount', { count: levels.length }),
+          t('stock.inStock', { qty: formatQty(unitCount) }),
+        ])}
         trailing={!warehouse.active && <Badge label={t('common.inactive')} />}
         onPress={warehouse.isSales ? undefined : () => setSheet({ warehouse })}
       />

@@ -1,3 +1,5 @@
+import { loginToEmptyChain } from '../scripts/support/sceneSteps.js';
+
 function openRequest(kindName) {
   return (page) =>
     page
@@ -16,5 +18,7 @@ export const scenes = [
   { name: 'approvals-correction', ...APPROVALS, prepare: openRequest('Punch correction') },
   { name: 'approvals-history', ...APPROVALS, prepare: (page) => page.getByRole('radio', { name: 'History' }).click() },
   { name: 'approvals-wide', ...APPROVALS, width: 1280, prepare: openRequest('Discount') },
+  { name: 'approvals-empty', ...APPROVALS, login: loginToEmptyChain },
   { name: 'approvals-inbox', login: 'manager', route: '/inbox' },
+  { name: 'approvals-inbox-empty', login: loginToEmptyChain, route: '/inbox' },
 ];

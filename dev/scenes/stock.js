@@ -1,5 +1,5 @@
 import { queryGoods } from '../../domain/queries/stock.js';
-import { pressButtons } from '../scripts/support/sceneSteps.js';
+import { createEmptyChainLogin, loginToEmptyChain, pressButtons } from '../scripts/support/sceneSteps.js';
 
 /** A route built from the ids of the demo goods `names`, separated by commas. */
 function withGoods(prefix, ...names) {
@@ -17,12 +17,28 @@ function fillFields(valuesByLabel, buttonName) {
   };
 }
 
+/** A write-off takes goods from stock as a settlement does, and needs no payment. */
+async function serveUnreceivedGoods({ actor, storeId }) {
+  const session = { storeId, sessionId: 'session' };
+  const { goodsId } = await actor.execute('saveGoods', { name: 'Cola', price: '5', warnLevel: 6 });
+  await actor.execute('saveGoods', { name: 'Peanuts', price: '8' });
+  await actor.execute('createRetailSession', session);
+  await actor.execute('addGoodsLine', { ...session, lineId: 'line', goodsId, qty: 2 });
+  await actor.execute('writeOffSession', { ...session, reason: 'Walked out' });
+}
+
+const negativeStock = { login: createEmptyChainLogin('manager', serveUnreceivedGoods), route: '/stock' };
+
 const managerScenes = [
   { name: 'stock', route: '/stock' },
   { name: 'stock-wide', route: '/stock', width: 1280 },
   { name: 'stock-low', route: '/stock', prepare: pressButtons(/^Low \d/) },
   { name: 'stock-search', route: '/stock', prepare: fillFields({ 'Search goods': 'cue' }) },
   { name: 'stock-search-empty', route: '/stock', prepare: fillFields({ 'Search goods': 'whisky' }) },
+  { name: 'stock-empty', login: loginToEmptyChain, route: '/stock' },
+  { name: 'stock-offline', route: '/stock', prepare: (page) => page.context().setOffline(true) },
+  { name: 'stock-negative', ...negativeStock },
+  { name: 'stock-negative-detail', ...negativeStock, prepare: pressButtons(/^Cola, /) },
   { name: 'stock-menu', route: '/stock', prepare: pressButtons('More actions') },
   { name: 'stock-detail', route: withGoods('/goods/', 'Craft lager') },
   { name: 'stock-detail-low', route: withGoods('/goods/', 'Peanuts') },
@@ -54,6 +70,8 @@ const managerScenes = [
   },
   { name: 'stock-history', route: '/stock-history' },
   { name: 'stock-categories', route: '/categories' },
+  { name: 'stock-categories-empty', login: loginToEmptyChain, route: '/categories' },
+  { name: 'stock-category-add', route: '/categories', prepare: pressButtons('New category') },
   { name: 'stock-warehouses', route: '/warehouses' },
   { name: 'stock-warehouse-edit', route: '/warehouses', prepare: pressButtons(/^Storeroom/) },
 ];

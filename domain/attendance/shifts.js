@@ -1,16 +1,16 @@
 import { groupBy } from '../groupBy.js';
-import { addDays, HOUR_MS, MINUTE_MS } from '../time.js';
+import { addDays, getWallClock, HOUR_MS, MINUTE_MS } from '../time.js';
 
 /** After this long, a clock-in counts as a missed clock-out and the next punch starts a new shift. */
 const RUNNING_SHIFT_LIMIT_MS = 16 * HOUR_MS;
 /** Punches further apart than this never form a shift, also after a correction. */
 const MAX_SHIFT_MS = 24 * HOUR_MS;
 
-const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
-
-/** The likely instant of the punch that would pair with `punch`, so that a form starts on the right side of midnight. */
-export function estimateMissingPunch({ type, at }) {
-  return type === 'in' ? at + TYPICAL_SHIFT_MS : at - TYPICAL_SHIFT_MS;
+/** The date on which the wall-clock `time` pairs with `punch`: just after a clock-in, or just before a clock-out. */
+export function getPairingDate({ punch, time, timezone }) {
+  const { date, time: punchTime } = getWallClock({ timestampMs: punch.at, timezone });
+  if (punch.type === 'in') return time > punchTime ? date : addDays(date, 1);
+  return time < punchTime ? date : addDays(date, -1);
 }
 
 export function isOnShift(latestPunch, now) {
@@ -41,13 +41,18 @@ function buildShift(status, clockIn, clockOut) {
   };
 }
 
+export function canPairPunches(clockIn, clockOut) {
+  const durationMs = clockOut.at - clockIn.at;
+  return clockIn.type === 'in' && clockOut.type === 'out' && durationMs >= 0 && durationMs <= MAX_SHIFT_MS;
+}
+
 function pairUserPunches(punches, now) {
   const shifts = [];
   for (let index = 0; index < punches.length; index += 1) {
     const [punch, nextPunch] = [punches[index], punches[index + 1]];
     if (punch.type === 'out') {
       shifts.push(buildShift('missing_in', null, punch));
-    } else if (nextPunch?.type === 'out' && nextPunch.at - punch.at <= MAX_SHIFT_MS) {
+    } else if (nextPunch && canPairPunches(punch, nextPunch)) {
       shifts.push(buildShift('complete', punch, nextPunch));
       index += 1;
     } else {
@@ -81,4 +86,13 @@ export function isMissingPunch(shift) {
 
 export function sumShiftMinutes(shifts) {
   return shifts.reduce((total, shift) => total + shift.minutes, 0);
+}
+
+/** The length of the shift that the payload of a correction request would complete, or null if it completes none. */
+export function countCorrectedShiftMinutes({ type, at, replacedPunch, dayPunches }) {
+  const punches = [...dayPunches.filter(({ id }) => id !== replacedPunch?.id), { type, at }];
+  const shift = pairPunches(punches, at).find(
+    ({ status, clockIn, clockOut }) => status === 'complete' && [clockIn.at, clockOut.at].includes(at),
+  );
+  return shift?.minutes ?? null;
 }

@@ -10,6 +10,14 @@ export function createMonthLockedError(month, field) {
   return new DomainError('PAYROLL_FINALISED', `payroll for month ${month} is finalised`, { field });
 }
 
+/** The month to finalise next. Before the first payroll that is last month, or null if no store existed then. */
+export function findDueMonth({ lastFinalisedMonth, stores, now }) {
+  if (lastFinalisedMonth !== null) return addMonths(lastFinalisedMonth, 1);
+  const getStoreMonth = (store, timestampMs) => getMonth(getStoreDate(store, timestampMs));
+  const olderStore = stores.find((store) => getStoreMonth(store, store.createdAt) < getStoreMonth(store, now));
+  return olderStore ? addMonths(getStoreMonth(olderStore, now), -1) : null;
+}
+
 /** The DomainError for which `month` cannot be finalised, or null. */
 export function findFinalisingError({ month, lastFinalisedMonth, stores, unpairedCount, now }) {
   if (isMonthLocked(month, lastFinalisedMonth)) return createMonthLockedError(month);

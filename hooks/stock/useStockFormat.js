@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useFormat } from '../useFormat';
 
 /** `useFormat`, with the formats of quantities and warehouse names. */
@@ -13,6 +14,7 @@ export function useStockFormat() {
     formatQty,
     formatQtyChange: (qty) => `${qty > 0 ? '+' : ''}${formatQty(qty)}`,
     /** Takes an item of `useWarehouses`, and names its store unless that is `ownStoreId`. */
-    formatWarehouse: ({ label, store }, ownStoreId) => (store.id === ownStoreId ? label : `${store.name} · ${label}`),
+    formatWarehouse: ({ label, store }, ownStoreId) =>
+      store.id === ownStoreId ? label : joinDetails([store.name, label]),
   };
 }

@@ -1,9 +1,9 @@
 import { countDays } from '../../domain/time.js';
 
-export function formatShiftTimes({ t, formatTime }, { status, clockIn, clockOut }) {
+export function formatShiftTimes({ t, formatTime }, { status, clockIn, clockOut }, timezone) {
   return t(`attendance.shiftTimes.${status}`, {
-    start: clockIn && formatTime(clockIn.at),
-    end: clockOut && formatTime(clockOut.at),
+    start: clockIn && formatTime(clockIn.at, timezone),
+    end: clockOut && formatTime(clockOut.at, timezone),
   });
 }
 

@@ -1,20 +1,13 @@
 import html from 'html-template-tag';
+import { joinDetails } from '../i18n/joinDetails';
 import { renderPrintDocument } from '../printing/renderPrintDocument';
+import { renderTable } from '../printing/renderTable';
 import { buildReportSections } from './buildReportSections';
 import { formatExceptionKind } from './formatClosing';
 
-function renderRow({ label, value, isTotal }) {
-  return html`<tr class="${isTotal ? 'total' : ''}">
-    <td>${label}</td>
-    <td class="amount">${value}</td>
-  </tr>`;
-}
-
 function renderSection({ title, rows }) {
   return html`<h2>${title}</h2>
-    <table>
-      $${rows.map(renderRow).join('')}
-    </table>`;
+    $${renderTable(rows)}`;
 }
 
 function buildExceptionSection(format, { userName, kinds }) {
@@ -31,7 +24,7 @@ function buildExceptionSection(format, { userName, kinds }) {
 export function renderDailyClose(format, { dailyClose, storeName }) {
   const { t, formatDate, formatDateTime } = format;
   const { date, totals, closedAt, closedByName, note, exceptionsByStaff } = dailyClose;
-  const title = `${t('closing.title')} · ${storeName} · ${formatDate(date, 'long')}`;
+  const title = joinDetails([t('closing.title'), storeName, formatDate(date, 'long')]);
   const sections = [
     ...buildReportSections(format, dailyClose),
     ...exceptionsByStaff.map((staffExceptions) => buildExceptionSection(format, staffExceptions)),

@@ -2,8 +2,8 @@ export function formatPayRate({ t, formatMoney }, { basis, amount }) {
   return t(`payroll.payRate.${basis}`, { amount: formatMoney(amount) });
 }
 
-function formatRuleRate({ formatMoney }, { basis, rate }) {
-  return basis === 'service_hours' ? formatMoney(rate) : `${Number(rate)}%`;
+function formatRuleRate({ formatMoney, formatPercent }, { basis, rate }) {
+  return basis === 'service_hours' ? formatMoney(rate) : formatPercent(rate);
 }
 
 export function formatCommissionRule(format, rule) {

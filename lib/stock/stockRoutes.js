@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { MAX_LINE_COUNT } from '../../domain/stock/schemas.js';
 
 /** The forms that change stock, each opened with optional `storeId` and `goodsId` parameters. */
 export const STOCK_ACTIONS = [
@@ -14,5 +15,8 @@ export function openGoodsEditor(goodsId) {
 /** The tracked goods named by a `goodsId` route parameter, which may hold several ids separated by commas. */
 export function listLinkedGoodsIds(goods, goodsIdParameter = '') {
   const goodsIds = goodsIdParameter.split(',');
-  return goods.filter((item) => item.tracksStock && goodsIds.includes(item.id)).map((item) => item.id);
+  return goods
+    .filter((item) => item.tracksStock && goodsIds.includes(item.id))
+    .slice(0, MAX_LINE_COUNT)
+    .map((item) => item.id);
 }

@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions';
 import { assertDateClosable } from '../../domain/closing/closableDates.js';
 import { getClosedDatesPath, getDailyClosePath, getPendingClosePath } from '../../domain/closing/paths.js';
 import { closeDaySchema } from '../../domain/closing/schemas.js';
@@ -65,7 +64,7 @@ async function completeClose({ documents, services, chainId }, { storeId, date }
     return summaryDifferences;
   });
   if (differences.length > 0) {
-    logger.warn(`summary differed from the ledger (chainId=${chainId}, storeId=${storeId}, date=${date})`, {
+    services.logger.warn(`summary differed from the ledger (chainId=${chainId}, storeId=${storeId}, date=${date})`, {
       differences,
     });
   }

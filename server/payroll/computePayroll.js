@@ -1,5 +1,5 @@
 import { groupBy } from '../../domain/groupBy.js';
-import { findFinalisingError, isMonthLocked } from '../../domain/payroll/finalising.js';
+import { findDueMonth, findFinalisingError, isMonthLocked } from '../../domain/payroll/finalising.js';
 import { buildPayrollLine, calculateEarnings, hasPayActivity } from '../../domain/payroll/payrollLine.js';
 import { queryStores } from '../../domain/queries/core.js';
 import { queryPayrollUsers } from '../../domain/queries/payroll.js';
@@ -46,7 +46,7 @@ export async function computePayroll({ documents, now }, { month, userId }) {
     balancesByUser,
     revisions,
     unpairedShifts,
-    lastFinalisedMonth,
+    dueMonth: findDueMonth({ lastFinalisedMonth, stores, now }),
     isLocked: isMonthLocked(month, lastFinalisedMonth),
     finalisingError: findFinalisingError({
       month,

@@ -29,16 +29,11 @@ async function handleGetPayroll(context, { month }) {
   const period = await documents.get(getPayrollPeriodPath(month));
   if (period) {
     const lines = await documents.list(queryPayrollLines({ period: month }));
-    return { ...summariseLines(lines), period, unpairedShifts: [], refusal: null, lastFinalisedMonth: null };
+    return { ...summariseLines(lines), period, unpairedShifts: [], refusal: null, dueMonth: null };
   }
-  const {
-    lines,
-    unpairedShifts,
-    lastFinalisedMonth,
-    finalisingError: error,
-  } = await computePayroll(context, { month });
+  const { lines, unpairedShifts, dueMonth, finalisingError: error } = await computePayroll(context, { month });
   const refusal = error && { reason: error.reason, values: { count: error.values.count ?? null } };
-  return { ...summariseLines(lines), period: null, unpairedShifts, refusal, lastFinalisedMonth };
+  return { ...summariseLines(lines), period: null, unpairedShifts, refusal, dueMonth };
 }
 
 /** `line` is null for a month in which the user was not on the payroll. */

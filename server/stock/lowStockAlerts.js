@@ -32,7 +32,7 @@ function sendAlert(context, { store, goods, level }, { messageId }) {
     { permission: 'stock.manage', storeId: store.id },
     {
       messageId,
-      messageKey: 'lowStock',
+      messageKey: level.qty > 0 ? 'lowStock' : 'outOfStock',
       params: { name: goods.name, qty: level.qty, store: store.name },
       route: `/goods/${goods.id}?storeId=${store.id}`,
     },

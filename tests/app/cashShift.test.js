@@ -22,3 +22,14 @@ test('the expected cash is shown only after the count', async () => {
   await expectText('¥235.00');
   await expectText('¥5.00 short');
 });
+
+test('an open shift is counted from the daily close', async () => {
+  const chain = await createTestChain();
+  await openCashShift(chain, '200');
+  await renderApp({ chain, actor: chain.manager, route: '/daily-close' });
+  await pressButton('Count the drawer');
+  await typeInto('Cash in the drawer', '200');
+  await pressButton('End shift with ¥200.00');
+  await pressButton('Done');
+  await expectText('Close Fri 8 Jan');
+});

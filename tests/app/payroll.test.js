@@ -54,3 +54,12 @@ test('a manager who opens the payroll link sees no pay', async () => {
   await renderApp({ chain, actor: chain.manager, route: `/payroll/${chain.coach.id}` });
   await expectText('No permission');
 });
+
+test('an unpaired punch shows the time of its own store, whichever store is selected', async () => {
+  const chain = await createTestChain({ store: { timezone: 'Asia/Tokyo' } });
+  await recordPunchAt(chain, 'in', '2027-01-08 14:00');
+  await setHallTime(chain, '2027-01-09 12:00');
+  await renderApp({ chain, actor: chain.owner, route: '/payroll' });
+  await pressButton(/^Old Town/);
+  await expectText('Fri 8 Jan · In at 15:00, no clock-out');
+});

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestChain } from '../support/app/createTestChain';
-import { expectText, pressButton, typeInto } from '../support/app/interactions';
+import { expectNoText, expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 import { createGoods, getStockQty } from '../support/stockFixtures';
 
@@ -23,7 +23,7 @@ async function chooseGoods(...names) {
 test('a search with a typo leaves the matching goods', async () => {
   await openStock();
   await typeInto('Search goods', 'peenuts');
-  await waitFor(() => expect(screen.queryByText('Cola')).toBeNull());
+  await expectNoText('Cola');
   await expectText('Peanuts');
 });
 
@@ -91,7 +91,7 @@ test('goods are edited into a new category and keep their cost', async () => {
   await pressButton(/^Peanuts/);
   await pressButton('Edit goods');
   await pressButton('New category');
-  const categoryInput = await screen.findByPlaceholderText('Drinks');
+  const categoryInput = await screen.findByPlaceholderText('e.g. Drinks');
   fireEvent.changeText(categoryInput, 'Snacks');
   fireEvent(await screen.findByDisplayValue('Snacks'), 'submitEditing');
   await screen.findByRole('button', { name: 'Snacks', selected: true });

@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { assertCorrectable, listSharedDates } from '../../domain/attendance/requestRules.js';
 import { requestLeaveSchema } from '../../domain/attendance/schemas.js';
-import { countShiftMinutes, pairPunches } from '../../domain/attendance/shifts.js';
+import {
+  countCorrectedShiftMinutes,
+  countShiftMinutes,
+  getPairingDate,
+  pairPunches,
+} from '../../domain/attendance/shifts.js';
 import { validateInput } from '../../domain/schemas.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { assertProperty } from '../support/assertProperty.js';
@@ -79,4 +84,26 @@ test('a leave cannot end before it starts', () => {
 test('a leave cannot exceed 180 days', () => {
   assert.deepEqual(listLeaveReasons('2027-01-01', '2027-06-29'), []);
   assert.deepEqual(listLeaveReasons('2027-01-01', '2027-06-30'), ['LEAVE_TOO_LONG']);
+});
+
+for (const [type, time, expectedDate] of [
+  ['in', '23:00', '2027-01-08'],
+  ['in', '02:00', '2027-01-09'],
+  ['out', '09:00', '2027-01-08'],
+  ['out', '22:00', '2027-01-07'],
+]) {
+  test(`${time} pairs with a clock-${type} at 18:00 on 8 January on ${expectedDate}`, () => {
+    const punch = { type, at: Date.parse('2027-01-08T18:00:00+08:00') };
+    assert.equal(getPairingDate({ punch, time, timezone: 'Asia/Shanghai' }), expectedDate);
+  });
+}
+
+test('a correction that replaces a clock-out gives the length of the new shift', () => {
+  const dayPunches = [buildPunch('in', 1), buildPunch('out', 2)].map(({ id, type, at }) => ({ id, type, at }));
+  const correction = { type: 'out', at: 9 * HOUR_MS, replacedPunch: dayPunches[1], dayPunches };
+  assert.equal(countCorrectedShiftMinutes(correction), 480);
+});
+
+test('a correction with no punch to pair with gives no shift length', () => {
+  assert.equal(countCorrectedShiftMinutes({ type: 'out', at: HOUR_MS, replacedPunch: null, dayPunches: [] }), null);
 });

@@ -71,6 +71,15 @@ test('the ledger wins over a wrong daily summary, and the difference is recorded
   );
 });
 
+test('a difference from the ledger is logged', async () => {
+  const { chain } = await createSettledDay();
+  await corruptRevenue(chain, getDailySummaryPath(chain.storeId, TEST_DATE));
+  await closeDay(chain);
+  assert.deepEqual(chain.services.logger.messages, [
+    `summary differed from the ledger (chainId=${chain.chainId}, storeId=${chain.storeId}, date=${TEST_DATE})`,
+  ]);
+});
+
 test('a wrong monthly summary is rebuilt with its other days intact', async () => {
   const { chain } = await createSettledDay();
   setHallTime(chain, '2027-01-09 12:00');

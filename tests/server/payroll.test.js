@@ -143,6 +143,14 @@ test('a total other than the confirmed one is refused', async () => {
   });
 });
 
+test('the first payroll is due once the month in which the store opened has ended', async () => {
+  const chain = await createTestChain();
+  const getDueMonth = async (month) => (await chain.owner.query('getPayroll', { month })).dueMonth;
+  assert.equal(await getDueMonth(JANUARY), null);
+  setHallTime(chain, '2027-02-01 12:00');
+  assert.equal(await getDueMonth(FEBRUARY), JANUARY);
+});
+
 test('a month is finalised once', async () => {
   const { chain } = await createCoachedHour();
   await finaliseJanuary(chain);

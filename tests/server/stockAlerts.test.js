@@ -16,7 +16,7 @@ async function listAlertedQuantities(chain) {
 /** Sells from 6 down to the warning level of 5 while the push service fails. */
 async function createChainWithFailedAlert(testContext) {
   const { chain, goodsId } = await createStockedChain({ qty: 6, warnLevel: 5 });
-  testContext.mock.method(process.stderr, 'write', () => true);
+  testContext.mock.method(chain.services.logger, 'error', () => {});
   testContext.mock.method(chain.services.pushService, 'send', async () => {
     throw new Error('push service is unavailable');
   });
@@ -37,6 +37,13 @@ test('a sale that stays above the warning level alerts nobody', async () => {
   const { chain, goodsId } = await createStockedChain({ qty: 7, warnLevel: 5 });
   await sellGoods(chain, goodsId);
   assert.deepEqual(await listLowStockPushes(chain), []);
+});
+
+test('a sale that leaves none says that the goods are out of stock', async () => {
+  const { chain, goodsId } = await createStockedChain({ qty: 1 });
+  await sellGoods(chain, goodsId, 2);
+  const [{ title }] = await chain.documents.list({ path: 'devPushes' });
+  assert.equal(title.key, 'notifications.outOfStock.title');
 });
 
 test('an increase that leaves goods low alerts nobody', async () => {

@@ -41,5 +41,5 @@ export async function getStockQty(chain, goodsId, warehouseId = getSalesWarehous
 
 export async function listLowStockPushes(chain) {
   const pushes = await chain.documents.list({ path: 'devPushes' });
-  return pushes.filter(({ title }) => title.key === 'notifications.lowStock.title');
+  return pushes.filter(({ title }) => /^notifications\.(lowStock|outOfStock)\./.test(title.key));
 }

@@ -1,8 +1,5 @@
-import { isPositiveAmount, scaleAmount, subtractAmount } from '../../domain/money.js';
 import { getStockLevelId, getStockStatus } from '../../domain/stock/stockLevels.js';
 import { useStockFormat } from '../../hooks/stock/useStockFormat';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import { useStaff } from '../../providers/StaffContext';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -41,26 +38,5 @@ export function GoodsQuantities({ goods, stock: { store, levels, storeWarehouses
       </Card>
       {status === 'negative' && <Banner tone="danger" message={t('stock.negativeHint')} />}
     </>
-  );
-}
-
-export function GoodsPrices({ goods: { id, price, memberPrice, barcode } }) {
-  const { t, formatMoney } = useStockFormat();
-  const canManage = useStaff().can('stock.manage');
-  const cost = useServerQuery('getGoodsCosts', canManage ? { goodsIds: [id] } : null).data?.costsByGoodsId[id];
-  const margin = cost && subtractAmount(price, cost);
-  return (
-    <Card>
-      <ValueRow label={t('stock.price')} value={formatMoney(price)} />
-      {memberPrice && <ValueRow label={t('stock.memberPrice')} value={formatMoney(memberPrice)} />}
-      {cost && <ValueRow label={t('stock.cost')} value={formatMoney(cost)} />}
-      {cost && isPositiveAmount(price) && (
-        <ValueRow
-          label={t('stock.margin')}
-          value={`${formatMoney(margin)} · ${Math.round(scaleAmount(margin, 100, price))}%`}
-        />
-      )}
-      {barcode && <ValueRow label={t('stock.barcode')} value={barcode} />}
-    </Card>
   );
 }
