@@ -26,11 +26,15 @@ import { Text } from '../ui/Text';
 import { MatchBookingRow } from './MatchBookingRow';
 
 function SlotSummary({ slot, note }) {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const freeCount = getRemainingCapacity(slot);
   const bookedText = t('bookings.placesTaken', { bookedCount: slot.bookedCount, capacity: slot.capacity });
   return (
     <Card isSubtle>
+      <Text variant="label" color="muted">
+        {formatBookingPeriod(format, slot)}
+      </Text>
       <Text variant="amount">
         {freeCount > 0 ? t('bookings.placesLeft', { count: freeCount }) : t('bookings.full')}
       </Text>

@@ -10,12 +10,13 @@ import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Column';
 import { ListRow } from '../ui/ListRow';
 import { ResourceList } from '../ui/ResourceList';
+import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { DayChips } from './DayChips';
 import { ReservationSheet } from './ReservationSheet';
 
-function ReservationRow({ reservation, onPress }) {
-  const { t, formatTime } = useFormat();
+function ReservationRow({ reservation, date, onPress }) {
+  const { t, formatDate, formatInstantDate, formatTime } = useFormat();
   const { guestName, tableLabel, note, startAt, endAt, status } = reservation;
   const period = (
     <Column gap="none" align="flex-end">
@@ -27,12 +28,15 @@ function ReservationRow({ reservation, onPress }) {
       </Text>
     </Column>
   );
+  // After midnight, a reservation still belongs to the business date `date`.
+  const startDateText = formatInstantDate(startAt, 'medium');
+  const isAfterMidnight = startDateText !== formatDate(date, 'medium');
   const statusLabel = t(`bookings.statuses.${status}`);
   return (
     <ListRow
       leading={period}
       title={guestName}
-      subtitle={joinDetails([tableLabel, note])}
+      subtitle={joinDetails([isAfterMidnight && startDateText, tableLabel, note])}
       label={[guestName, tableLabel, formatTime(startAt), statusLabel].join(', ')}
       trailing={<Badge label={statusLabel} tone={STATUS_TONES[status]} />}
       hasChevron={false}
@@ -43,7 +47,7 @@ function ReservationRow({ reservation, onPress }) {
 
 /** The reservations that start on the business date `date`. */
 export function ReservationList({ date, onDateChange }) {
-  const { t } = useFormat();
+  const { t, formatDate } = useFormat();
   const { store } = useStaff();
   const [selectedId, setSelectedId] = useState(null);
   const reservations = usePagedCollection(
@@ -59,9 +63,10 @@ export function ReservationList({ date, onDateChange }) {
       <DayChips date={date} onChange={onDateChange} />
       <ResourceList
         resource={reservations}
+        header={<SectionHeader title={formatDate(date, 'full')} />}
         empty={{ icon: 'calendar', title: t('bookings.noReservations'), message: t('bookings.noReservationsHint') }}
         renderItem={(reservation) => (
-          <ReservationRow reservation={reservation} onPress={() => setSelectedId(reservation.id)} />
+          <ReservationRow reservation={reservation} date={date} onPress={() => setSelectedId(reservation.id)} />
         )}
       />
       {selectedReservation && (

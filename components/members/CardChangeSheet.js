@@ -20,10 +20,11 @@ export function CardChangeSheet({ member, cardChange, onOpenBill, onClose }) {
 
   const { type, amount, bonusAmount, balanceAfter, method, reason, byUserName, at, refundedAt } = cardChange;
   const { id: storeId, name: storeName, timezone } = chainStores.find(({ id }) => id === cardChange.storeId);
-  const isOpenTopup = type === 'topup' && !refundedAt && can('member.adjust');
+  const isOpenTopup = type === 'topup' && !refundedAt;
   const refundBlocker = isOpenTopup && getRefundBlocker();
 
   function getRefundBlocker() {
+    if (!can('member.adjust')) return t('members.refund.managerOnly');
     if (isTopupSpent(member, cardChange)) return t('errors.TOPUP_SPENT');
     return storeId === store.id ? null : t('members.refund.otherStore', { name: storeName });
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useHallFormat } from '../../hooks/portal/useHallFormat';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { spacing } from '../../lib/design/tokens';
 import { combineResources } from '../../lib/resourceState';
@@ -18,21 +19,19 @@ const MAX_COLUMN_COUNT = 3;
 
 function FreeTables({ tableCounts }) {
   const { t } = useTranslation();
-  const { openStores } = useMembership();
+  const { getStoreName } = useHallFormat();
+  const storeCounts = tableCounts.filter(({ tableCount }) => tableCount > 0);
   return (
-    <Grid columnCount={Math.min(openStores.length, MAX_COLUMN_COUNT)}>
-      {openStores.map(({ id, name }) => {
-        const { freeCount = 0, tableCount = 0 } = tableCounts.find(({ storeId }) => storeId === id) ?? {};
-        return (
-          <StatCard
-            key={id}
-            title={name}
-            value={t('portal.freeCount', { freeCount })}
-            color={freeCount > 0 ? 'accent' : 'muted'}
-            detail={t('portal.tableCount', { count: tableCount })}
-          />
-        );
-      })}
+    <Grid columnCount={Math.min(storeCounts.length, MAX_COLUMN_COUNT)}>
+      {storeCounts.map(({ storeId, freeCount, tableCount }) => (
+        <StatCard
+          key={storeId}
+          title={getStoreName(storeId)}
+          value={t('portal.freeCount', { freeCount })}
+          color={freeCount > 0 ? 'accent' : 'muted'}
+          detail={t('portal.tableCount', { count: tableCount })}
+        />
+      ))}
     </Grid>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useServerQuery } from '../../hooks/useServerQuery';
+import { useCachedMembership } from '../../hooks/portal/useCachedMembership';
 import { useAccount } from '../../providers/AccountProvider';
 import { FormatContext } from '../../providers/FormatContext';
 import { MembershipContext } from '../../providers/MembershipContext';
@@ -9,7 +9,7 @@ import { MemberHomeScreen } from './MemberHomeScreen';
 import { PendingHallScreen } from './PendingHallScreen';
 
 function MembershipGate({ chainId }) {
-  const resource = useServerQuery('getMembership', { chainId });
+  const resource = useCachedMembership(chainId);
   const { hall, stores = [], member } = resource.data ?? {};
   const openStores = stores.filter((store) => store.active);
   const homeStore = openStores.find(({ id }) => id === member?.storeId) ?? openStores[0] ?? stores[0];
@@ -19,7 +19,7 @@ function MembershipGate({ chainId }) {
 
   if (!resource.data) return <PendingHallScreen resource={resource} />;
   return (
-    <MembershipContext value={{ ...resource.data, chainId, openStores, homeStore, reload: resource.retry }}>
+    <MembershipContext value={{ ...resource.data, chainId, openStores, homeStore, resource }}>
       <FormatContext value={formatSettings}>{member ? <MemberHomeScreen /> : <JoinScreen />}</FormatContext>
     </MembershipContext>
   );

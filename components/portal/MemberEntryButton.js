@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '../../domain/errors.js';
 import { getHallRoute, parseHallLink } from '../../domain/portal/hallLink.js';
-import { loadLastHallId } from '../../lib/portal/lastHall';
-import { useAccount } from '../../providers/AccountProvider';
 import { Button } from '../ui/Button';
 import { ScanSheet } from '../ui/ScanSheet';
 
@@ -14,21 +12,14 @@ function openHallLink(text) {
   router.push(getHallRoute(chainId));
 }
 
-/** For an app started without a link: opens a signed-in member's last hall, or scans a hall's QR code. */
+/** For an app started without a link: scans a hall's QR code. */
 export function MemberEntryButton() {
   const { t } = useTranslation();
-  const { account } = useAccount();
   const [isScanning, setIsScanning] = useState(false);
-
-  async function handlePress() {
-    const chainId = account && (await loadLastHallId());
-    if (chainId) router.push(getHallRoute(chainId));
-    else setIsScanning(true);
-  }
 
   return (
     <>
-      <Button variant="link" icon="credit-card" label={t('portal.entry')} onPress={handlePress} />
+      <Button variant="link" icon="credit-card" label={t('portal.entry')} onPress={() => setIsScanning(true)} />
       {isScanning && (
         <ScanSheet
           title={t('portal.scanHall')}

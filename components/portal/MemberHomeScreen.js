@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerQueryPolling } from '../../hooks/portal/useServerQueryPolling';
 import { sizes } from '../../lib/design/tokens';
 import { goBack } from '../../lib/navigation';
-import { saveLastHallId } from '../../lib/portal/lastHall';
 import { useMembership } from '../../providers/MembershipContext';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -24,16 +23,13 @@ const PAGES = {
 
 export function MemberHomeScreen() {
   const { t } = useTranslation();
-  const { chainId, hall, member } = useMembership();
+  const { hall, member } = useMembership();
   const [pageName, setPageName] = useState('card');
   const [OpenSheet, setOpenSheet] = useState(null);
   const { Page, ActionSheet, icon } = PAGES[pageName];
   const openSheet = (Sheet) => setOpenSheet(() => Sheet);
 
   useServerQueryPolling();
-  useEffect(() => {
-    saveLastHallId(chainId).catch((error) => console.warn('last hall was not stored', error));
-  }, [chainId]);
 
   const header = (
     <>

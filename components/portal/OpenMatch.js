@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
+import { useHallFormat } from '../../hooks/portal/useHallFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { joinDetails } from '../../lib/i18n/joinDetails';
@@ -22,7 +22,7 @@ export function OpenMatch({ match, bookings }) {
   const { t } = useTranslation();
   const { chainId } = useMembership();
   const { showSuccess } = useFeedback();
-  const { getStoreName, formatPeriod } = useStoreTimeFormat();
+  const { getStoreName, formatPeriod } = useHallFormat();
   const bookOwnMatch = useCommand('bookOwnMatch');
   const [chosenSlot, setChosenSlot] = useState(null);
   const storeName = getStoreName(match.storeId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../domain/time.js';
-import { useStoreTimeFormat } from '../../hooks/portal/useStoreTimeFormat';
+import { useHallFormat } from '../../hooks/portal/useHallFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useNow } from '../../hooks/useNow';
@@ -18,7 +18,7 @@ export function OwnBookingList({ bookings, reservations }) {
   const { t } = useTranslation();
   const { chainId } = useMembership();
   const { showSuccess } = useFeedback();
-  const { getStoreName, formatPeriod } = useStoreTimeFormat();
+  const { getStoreName, formatPeriod } = useHallFormat();
   const now = useNow(MINUTE_MS);
   const cancelOwnBooking = useCommand('cancelOwnBooking');
   const cancelOwnReservation = useCommand('cancelOwnReservation');

@@ -11,12 +11,13 @@ import { VisitRow } from '../members/VisitRow';
 import { CouponRow } from '../promotions/CouponRow';
 import { ChipRow } from '../ui/ChipRow';
 import { ResourceList } from '../ui/ResourceList';
+import { ResourceView } from '../ui/ResourceView';
 
 const QUERY_BY_LIST = { cardChanges: 'listOwnCardChanges', visits: 'listOwnVisits', coupons: 'listOwnCoupons' };
 
 export function OwnCardPage() {
   const { t } = useTranslation();
-  const { chainId, member, tiers, stores, homeStore, reload } = useMembership();
+  const { chainId, member, tiers, stores, homeStore, resource } = useMembership();
   const today = useClockValue((now) => getStoreDate(homeStore, now));
   const [listName, setListName] = useState('cardChanges');
   const list = usePagedServerQuery(QUERY_BY_LIST[listName], { chainId });
@@ -25,9 +26,11 @@ export function OwnCardPage() {
     visits: (visit) => <VisitRow visit={visit} stores={stores} />,
     coupons: (coupon) => <CouponRow coupon={coupon} date={today} />,
   };
+  const card = <MemberCard member={member} tiers={tiers} />;
   const header = (
     <>
-      <MemberCard member={member} tiers={tiers} />
+      {/* A list with data says how old the page is; without one, the card does. */}
+      {list.data ? card : <ResourceView resource={resource}>{() => card}</ResourceView>}
       <ChipRow
         options={Object.keys(QUERY_BY_LIST).map((value) => ({ value, label: t(`members.lists.${value}.name`) }))}
         value={listName}
@@ -37,7 +40,7 @@ export function OwnCardPage() {
   );
   return (
     <ResourceList
-      resource={{ ...list, retry: () => Promise.all([list.retry(), reload()]) }}
+      resource={{ ...list, retry: () => Promise.all([list.retry(), resource.retry()]) }}
       header={header}
       empty={getHistoryEmptyState(t, listName)}
       renderItem={renderers[listName]}

@@ -31,7 +31,7 @@ export const scenes = [
   { name: 'bookings-matches', login: 'manager', route: '/bookings', prepare: openMatches },
   { name: 'bookings-matches-empty', login: 'areaManager', route: '/bookings', prepare: openMatches },
   { name: 'bookings-match', login: 'manager', route: getMatchRoute },
-  { name: 'bookings-match-menu', login: 'manager', route: getMatchRoute, prepare: pressButtons(/, Since /) },
+  { name: 'bookings-match-menu', login: 'manager', route: getMatchRoute, prepare: pressButtons(/, Signed up /) },
   { name: 'bookings-match-member', login: 'manager', route: getMatchRoute, prepare: pressButtons('Book a member') },
   { name: 'bookings-match-edit', login: 'manager', route: getMatchEditorRoute },
   {

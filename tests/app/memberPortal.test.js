@@ -10,18 +10,25 @@ async function openOwnCard() {
   const chain = await createTestChain();
   const phone = createUniquePhone();
   const memberId = await createMember(chain, { phone, balance: '150' });
-  await renderApp({ chain, route: `/hall/${chain.chainId}` });
+  const app = await renderApp({ chain, route: `/hall/${chain.chainId}` });
   await typeInto('Phone number', phone);
   await pressButton('Send code');
   await screen.findByLabelText('Six-digit code');
   await typeInto('Six-digit code', await readLastCode(chain, phone));
   await pressButton('Continue');
   await pressButton('Open my card');
-  return { chain, memberId };
+  return { ...app, chain, memberId };
 }
 
 test('a member signs in by phone code and sees their balance', async () => {
   await openOwnCard();
+  await expectText('¥150.00 paid in · ¥0.00 bonus');
+});
+
+test('a member who reopens the app offline gets their card', async () => {
+  const { restart } = await openOwnCard();
+  await expectText('Top-up');
+  await restart({ route: '/', isOnline: false });
   await expectText('¥150.00 paid in · ¥0.00 bonus');
 });
 

@@ -3,7 +3,7 @@ import { useMembership } from '../../providers/MembershipContext';
 import { useFormat } from '../useFormat';
 
 /** `getStoreName(storeId)`, and the `formatPeriod` of a booking on the clock of its own store. */
-export function useStoreTimeFormat() {
+export function useHallFormat() {
   const format = useFormat();
   const { stores } = useMembership();
   const getStore = (storeId) => stores.find(({ id }) => id === storeId);
