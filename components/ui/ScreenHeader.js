@@ -12,7 +12,7 @@ export function ScreenHeader({ title, subtitle, onBack = goBack, children }) {
     <Row gap="sm">
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <Column gap="none" fill>
-        <Text variant="section" role="heading" numberOfLines={1}>
+        <Text variant="section" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

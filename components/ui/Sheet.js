@@ -1,16 +1,14 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
+import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { radius, sizes, spacing } from '../../lib/design/tokens';
 import { useStyles } from '../../providers/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { ScreenHeader } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
-
-const SLIDE_DURATION_MS = 180;
 
 /**
  * A bottom sheet on a phone and a dialog on a wide screen. It is open while it is mounted. A sheet that opens over
@@ -21,17 +19,7 @@ export function Sheet({ title, subtitle, footer, scroll = true, onClose, childre
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
-  const [translateY] = useState(() => new Animated.Value(sizes.scanner));
-
-  useEffect(() => {
-    const animation = Animated.timing(translateY, {
-      toValue: 0,
-      duration: SLIDE_DURATION_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateY]);
+  const { translateY, dragHandlers } = useSheetMotion(onClose);
 
   const panelStyle = isTablet ? styles.dialog : { paddingBottom: insets.bottom, transform: [{ translateY }] };
   return (
@@ -46,7 +34,8 @@ export function Sheet({ title, subtitle, footer, scroll = true, onClose, childre
         <Pressable accessible={false} focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.frame, { marginTop: insets.top, justifyContent: isTablet ? 'center' : 'flex-end' }]}>
           <Animated.View style={[styles.panel, panelStyle, !scroll && styles.tallPanel]}>
-            <View style={styles.header}>
+            <View style={styles.header} {...(!isTablet && dragHandlers)}>
+              {!isTablet && <View style={styles.dragHandle} />}
               <ScreenHeader title={title} subtitle={subtitle} onBack={null}>
                 <IconButton icon="x" label={t('common.close')} onPress={onClose} />
               </ScreenHeader>
@@ -87,7 +76,16 @@ function createStyles(colors) {
     },
     dialog: { borderRadius: radius.large, borderWidth: sizes.border, marginBottom: spacing.xl },
     tallPanel: { height: '85%' },
-    header: { padding: spacing.md, paddingBottom: spacing.sm },
+    header: { padding: spacing.md, paddingBottom: spacing.sm, userSelect: 'none' },
+    dragHandle: {
+      position: 'absolute',
+      top: spacing.xxs,
+      alignSelf: 'center',
+      width: sizes.iconTile,
+      height: spacing.xxs,
+      borderRadius: radius.pill,
+      backgroundColor: colors.border,
+    },
     content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, gap: spacing.sm },
     listContent: { flex: 1, paddingBottom: 0 },
     footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, paddingTop: spacing.xxs },

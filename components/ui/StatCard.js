@@ -12,7 +12,8 @@ export function StatCard({ title, value, detail, color, onPress }) {
       style={{ flexGrow: 1 }}
       {...(onPress ? { onPress, label } : { accessible: true, 'aria-label': label })}
     >
-      <Row justify="space-between" gap="none">
+      {/* Without a detail line the title takes the spare height, which aligns the values of one row. */}
+      <Row justify="space-between" align="flex-start" gap="none" style={{ flexGrow: detail ? 0 : 1 }}>
         <Text variant="meta" color="muted">
           {title}
         </Text>

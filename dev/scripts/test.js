@@ -1,5 +1,6 @@
 // Usage: npm test -- [text ...] [--platform ios|android]. Runs the test files whose path contains every text.
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildBrowserApp } from './support/browser.js';
@@ -7,6 +8,8 @@ import { ROOT_DIRECTORY, runNode, runScript, SetupError } from './support/proces
 import { runWithEmulators } from './support/testEmulators.js';
 
 const JEST_CLI = path.join(ROOT_DIRECTORY, 'node_modules/jest/bin/jest.js');
+// The emulators need processors too, and serve no more files than this any faster.
+const NODE_TEST_CONCURRENCY = Math.min(os.availableParallelism(), 3);
 const JEST_PATH = /^tests\/(app|acceptance)\//;
 
 function listTestPaths(filterTexts) {
@@ -22,7 +25,9 @@ async function runTests(testPaths, platforms) {
   if (nodePaths.some((testPath) => testPath.startsWith('tests/browser/'))) await buildBrowserApp();
   const results = [];
   if (nodePaths.length > 0)
-    results.push(await runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...nodePaths]));
+    results.push(
+      await runNode(['--test', '--test-reporter=spec', `--test-concurrency=${NODE_TEST_CONCURRENCY}`, ...nodePaths]),
+    );
   if (jestPaths.length > 0) {
     const jestArguments = [JEST_CLI, '--runTestsByPath', ...jestPaths];
     results.push(

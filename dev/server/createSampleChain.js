@@ -29,17 +29,14 @@ export async function createSampleChain(services, { tableCount = 4, store = {} }
       : { tableIds: [] };
 
   const profiles = { ...STAFF, otherManager: { name: 'Xu Lei', roleId: 'manager', storeIds: [otherStoreId] } };
-  const users = { owner };
-  for (const [key, profile] of Object.entries(profiles)) {
-    users[key] = await createStaffActor(services, {
-      chainId,
-      email: `${key.toLowerCase()}-${chainId}@baize.test`,
-      storeIds: [storeId],
-      ...profile,
-    });
-  }
+  const staffEntries = await Promise.all(
+    Object.entries(profiles).map(async ([key, profile]) => {
+      const email = `${key.toLowerCase()}-${chainId}@baize.test`;
+      return [key, await createStaffActor(services, { chainId, email, storeIds: [storeId], ...profile })];
+    }),
+  );
   const accounts = Object.fromEntries(
-    Object.entries(users).map(([key, { id, name, email }]) => [key, { id, name, email }]),
+    [['owner', owner], ...staffEntries].map(([key, { id, name, email }]) => [key, { id, name, email }]),
   );
   return { chainId, storeId, otherStoreId, tableIds, accounts };
 }

@@ -16,6 +16,7 @@ export const sizes = {
   emptyStateIcon: 64,
   progressBar: 8,
   sheetWidth: 520,
+  sheetSlide: 260,
   formWidth: 640,
   contentWidth: 1100,
   detailPaneWidth: 440,
