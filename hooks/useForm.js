@@ -44,13 +44,21 @@ export function useForm({
     }
   }
 
-  return useFormik({
+  const listIssues = (values) => validateInput(schema, toInput(values)).issues;
+  const formik = useFormik({
     initialValues,
     // Leaving a field must not clear an error that the server gave for it.
     validateOnBlur: false,
-    validate: (values) => toFieldErrors(validateInput(schema, toInput(values)).issues),
+    validate: (values) => toFieldErrors(listIssues(values)),
     onSubmit: handleSubmit,
   });
+
+  function submitForm() {
+    if (listIssues(formik.values).length > 0) playHaptic('error');
+    return formik.submitForm();
+  }
+
+  return { ...formik, submitForm };
 }
 
 /** A form that submits to the command `commandName` and then calls `onSuccess(result, input)`. */

@@ -4,7 +4,7 @@ import { createFormatter } from '../lib/i18n/createFormatter';
 import { formatErrorMessage, formatMessage } from '../lib/i18n/formatMessage';
 import { FormatContext } from '../providers/FormatContext';
 
-/** `t`, the functions of `createFormatter`, `formatMessage(key, values)` and `formatError(error)`. */
+/** `t`, `language`, `timezone`, the functions of `createFormatter`, `formatMessage(key, values)` and `formatError(error)`. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -15,6 +15,7 @@ export function useFormat() {
       ...formatter,
       t,
       language,
+      timezone,
       formatMessage: (key, values) => formatMessage({ t, formatter }, key, values),
       formatError: (error) => formatErrorMessage({ t, formatter }, error),
     };

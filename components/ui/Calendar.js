@@ -1,5 +1,7 @@
 import { Calendar as NativeCalendar, LocaleConfig } from 'react-native-calendars';
+import { addDays, getWallClock } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useClockValue } from '../../hooks/useNow';
 import { typography } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
 import { Icon } from './Icon';
@@ -17,10 +19,18 @@ function setCalendarLocale({ language, formatWeekday }) {
   LocaleConfig.defaultLocale = language;
 }
 
+/** The library would highlight the device's date, which may be a day before or after the store's. */
+function markToday(markedDates, today) {
+  const nearbyDates = [addDays(today, -1), today, addDays(today, 1)];
+  const marks = nearbyDates.map((date) => [date, { ...markedDates[date], today: date === today }]);
+  return { ...markedDates, ...Object.fromEntries(marks) };
+}
+
 /** react-native-calendars in the app's theme and language; it takes that library's props. */
-export function Calendar(props) {
+export function Calendar({ markedDates = {}, ...props }) {
   const colors = useColors();
   const format = useFormat();
+  const today = useClockValue((now) => getWallClock({ timestampMs: now, timezone: format.timezone }).date);
   setCalendarLocale(format);
   const theme = {
     calendarBackground: colors.surface,
@@ -40,6 +50,7 @@ export function Calendar(props) {
     <NativeCalendar
       key={`${colors.surface}${format.language}`}
       theme={theme}
+      markedDates={markToday(markedDates, today)}
       firstDay={1}
       enableSwipeMonths
       renderArrow={(direction) => <Icon name={`chevron-${direction}`} size="large" />}

@@ -5,6 +5,8 @@ import { useColors } from '../../providers/ThemeProvider';
 import { useCurrentToast } from '../../providers/ToastProvider';
 import { Banner } from './Banner';
 
+// The toast starts below the header, so that the back button stays in view.
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const LAYER_STYLE = {
   position: 'absolute',
   left: spacing.md,
@@ -26,7 +28,7 @@ export function ToastOutlet() {
   const { tones } = useColors();
   if (!toast) return null;
   return (
-    <View style={[LAYER_STYLE, { top: top + spacing.sm }]}>
+    <View style={[LAYER_STYLE, { top: top + HEADER_HEIGHT }]}>
       <View style={[TOAST_STYLE, { borderColor: tones[toast.tone].border }]}>
         <Banner tone={toast.tone} message={toast.message} />
       </View>

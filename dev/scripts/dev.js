@@ -1,15 +1,15 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { DEMO_STAFF } from '../demo/demoStaff.js';
+import { seedDemoChain } from '../demo/seedDemoChain.js';
 import { DEMO_PASSWORD, DEV_PORTS, EXPO_PORT } from '../settings.js';
 import { assertPortsFree } from './support/ports.js';
 import { EXPO_CLI, EXPO_ENVIRONMENT, ROOT_DIRECTORY, runScript, waitForInterrupt } from './support/processes.js';
 import { startEmulators } from './support/startEmulators.js';
 import { watchServerCode } from './support/watchServerCode.js';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import fs from 'node:fs';
-import { DEMO_STAFF } from '../demo/demoStaff.js';
-import { seedDemoChain } from '../demo/seedDemoChain.js';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.data');
 // The fake e-mail and SMS services start their output with these tags.
