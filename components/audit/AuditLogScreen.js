@@ -15,6 +15,7 @@ import { FilterChip } from '../ui/FilterChip';
 import { StaffFilterChip } from './StaffFilterChip';
 
 const SUMMARY_FACT_COUNT = 3;
+const BARE_NUMBER_FIELDS = ['points', 'tableCount', 'rate'];
 
 function AuditFilters({ filters, onChange }) {
   const { t, language } = useFormat();
@@ -52,9 +53,14 @@ export function AuditLogScreen({ initialUserId = null }) {
 
   const describeEntry = useAuditText();
 
+  function summarizeFact({ field, text }) {
+    if (field === 'qty') return `× ${text}`;
+    return BARE_NUMBER_FIELDS.includes(field) ? `${t(`audit.fields.${field}`)} ${text}` : text;
+  }
+
   function renderEntry(entry) {
     const { action, userName, storeName, time, facts } = describeEntry(entry);
-    const summary = facts.slice(0, SUMMARY_FACT_COUNT).map(({ field, text }) => (field === 'qty' ? `× ${text}` : text));
+    const summary = facts.slice(0, SUMMARY_FACT_COUNT).map(summarizeFact);
     const byline = joinDetails([time, userName, storeName]);
     return (
       <ListRow

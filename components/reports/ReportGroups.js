@@ -19,9 +19,15 @@ const PAGE_SIZE = 31;
 
 // Pressing a group narrows the report to it, where a report can be narrowed that way.
 const NARROWING_BY_GROUPING = {
-  day: (date) => ({ period: { preset: 'custom', startDate: date, endDate: date } }),
-  month: (month) => ({ period: { preset: 'custom', ...getMonthRange(month) } }),
-  store: (storeId) => ({ storeId }),
+  day: ({ id }) => ({ period: { preset: 'custom', startDate: id, endDate: id } }),
+  month: ({ id }) => ({ period: { preset: 'custom', ...getMonthRange(id) } }),
+  store: ({ id }) => ({ storeId: id }),
+};
+// Ledger entries are found by the names of their staff and coaches; card changes only by member.
+const LEDGER_NARROWING_BY_GROUPING = {
+  ...NARROWING_BY_GROUPING,
+  staff: ({ name }) => ({ searchText: name }),
+  coach: ({ name }) => ({ searchText: name }),
 };
 
 /** The groups of one grouping: ranked bars on a phone, a sortable table on a wide screen. */
@@ -31,10 +37,10 @@ export function ReportGroups({ type, grouping, groups, onNarrow }) {
   const { isTablet } = useLayout();
   const today = useToday();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const { metric } = REPORTS[type];
+  const { metric, ledgerFlag } = REPORTS[type];
   const figureNames = listGroupFigures(type, grouping);
-  const getNarrowing = NARROWING_BY_GROUPING[grouping];
-  const handlePress = getNarrowing && ((group) => onNarrow(getNarrowing(group.id)));
+  const getNarrowing = (ledgerFlag ? LEDGER_NARROWING_BY_GROUPING : NARROWING_BY_GROUPING)[grouping];
+  const handlePress = getNarrowing && ((group) => onNarrow(getNarrowing(group)));
   const largestCents = Math.max(1, ...groups.map((group) => Math.abs(group[metric])));
 
   function formatName(group) {

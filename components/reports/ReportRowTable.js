@@ -21,7 +21,7 @@ export function ReportRowTable({ type, resource, showsStore, empty, onPressRow }
     if (AMOUNT_COLUMNS.includes(column)) {
       return { title, getValue: (row) => Number(row[column]), format: (_, row) => formatMoney(row[column]) };
     }
-    return { title, getValue: (row) => getColumnText(row, column, t) };
+    return { title, isText: column !== 'billedMinutes', getValue: (row) => getColumnText(row, column, t) };
   }
 
   const columns = [

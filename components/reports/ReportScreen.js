@@ -46,6 +46,7 @@ export function ReportScreen({ type, requestedStoreId, requestedPeriod }) {
   function handleNarrow(narrowing) {
     setStoreId(narrowing.storeId ?? scope.storeId);
     setPeriod(narrowing.period ?? period);
+    setSearchText(narrowing.searchText ?? '');
     setSection('details');
   }
 

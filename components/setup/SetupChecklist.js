@@ -5,6 +5,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useStaff } from '../../providers/StaffContext';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
+import { SectionHeader } from '../ui/SectionHeader';
 import { SetupSteps } from './SetupSteps';
 
 const DESTINATIONS = {
@@ -27,7 +28,8 @@ export function SetupChecklist() {
       .map(([stepName, { route }]) => [stepName, () => router.push(route)]),
   );
   return (
-    <Column gap="xxs">
+    <Column gap="xs">
+      <SectionHeader title={t('setup.checklistTitle', { name: store.name })} />
       <SetupSteps progress={progress} actions={actions} />
       {!progress.goods && can('stock.manage') && (
         <Button variant="link" icon="upload" label={t('setup.importFiles')} onPress={() => router.push('/imports')} />

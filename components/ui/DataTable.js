@@ -16,12 +16,17 @@ function sortRows(rows, column, direction) {
   });
 }
 
-function HeaderCell({ title, isFirst, direction, onPress }) {
+function getCellLayout({ isText }, columnIndex) {
+  if (columnIndex === 0) return { flex: 2, align: 'left', variant: 'strong' };
+  return isText ? { flex: 1.2, align: 'left', variant: 'body' } : { flex: 1, align: 'right', variant: 'number' };
+}
+
+function HeaderCell({ title, flex, align, direction, onPress }) {
   const Container = onPress ? Touchable : View;
-  const style = { flex: isFirst ? 2 : 1, gap: spacing.xxs, justifyContent: isFirst ? 'flex-start' : 'flex-end' };
+  const style = { flex, gap: spacing.xxs, justifyContent: align === 'left' ? 'flex-start' : 'flex-end' };
   return (
     <Container style={[ROW_STYLE, style]} {...(onPress && { onPress, label: title })}>
-      <Text variant="meta" color={direction ? 'text' : 'muted'} align={isFirst ? 'left' : 'right'}>
+      <Text variant="meta" color={direction ? 'text' : 'muted'} align={align}>
         {title}
       </Text>
       {direction !== null && <Icon name={direction > 0 ? 'arrow-up' : 'arrow-down'} size="small" />}
@@ -30,18 +35,19 @@ function HeaderCell({ title, isFirst, direction, onPress }) {
 }
 
 /**
- * A sortable table for wide layouts. A column is `{ title, getValue, format }`, where `getValue(row)` returns the
- * number or string to sort by and `format(value, row)` its text. The first column names the row. `maxRowCount` applies
- * after sorting. Pass `isSortable={false}` while `rows` is only part of the data.
+ * A sortable table for wide layouts. A column is `{ title, getValue, format, isText }`, where `getValue(row)` returns
+ * the number or string to sort by and `format(value, row)` its text. The first column names the row. `maxRowCount`
+ * applies after sorting. Pass `isSortable={false}` while `rows` is only part of the data.
  */
 export function DataTable({ columns, rows, isSortable = true, maxRowCount, onPressRow }) {
   const [sort, setSort] = useState({ columnIndex: null, direction: 1 });
+  const layouts = columns.map(getCellLayout);
   const sortedColumn = isSortable ? columns[sort.columnIndex] : undefined;
   const shownRows = sortRows(rows, sortedColumn, sort.direction).slice(0, maxRowCount);
   const RowContainer = onPressRow ? Touchable : View;
 
   function handleSort(columnIndex) {
-    const firstDirection = columnIndex === 0 ? 1 : -1;
+    const firstDirection = layouts[columnIndex].align === 'left' ? 1 : -1;
     setSort({ columnIndex, direction: sort.columnIndex === columnIndex ? -sort.direction : firstDirection });
   }
 
@@ -52,7 +58,7 @@ export function DataTable({ columns, rows, isSortable = true, maxRowCount, onPre
           <HeaderCell
             key={column.title}
             title={column.title}
-            isFirst={index === 0}
+            {...layouts[index]}
             direction={column === sortedColumn ? sort.direction : null}
             onPress={isSortable && (() => handleSort(index))}
           />
@@ -63,9 +69,9 @@ export function DataTable({ columns, rows, isSortable = true, maxRowCount, onPre
           {columns.map(({ title, getValue, format = String }, index) => (
             <Text
               key={title}
-              variant={index === 0 ? 'strong' : 'number'}
-              align={index === 0 ? 'left' : 'right'}
-              style={{ flex: index === 0 ? 2 : 1 }}
+              variant={layouts[index].variant}
+              align={layouts[index].align}
+              style={{ flex: layouts[index].flex }}
             >
               {format(getValue(row), row)}
             </Text>

@@ -1,5 +1,5 @@
 import { addDays, getStoreDate } from '../../domain/time.js';
-import { pressButtonsContaining } from '../scripts/support/sceneSteps.js';
+import { loginToEmptyChain, pressButtons, pressButtonsContaining } from '../scripts/support/sceneSteps.js';
 
 async function selectAllStores(page) {
   await pressButtonsContaining(/^Switch store/)(page);
@@ -48,7 +48,7 @@ export const scenes = [
     (page) => page.getByText(/^As of/).waitFor(),
   ),
   { name: 'dashboard-manager', login: 'manager', route: '/dashboard', prepare: pressButtonsContaining('Month') },
-  { ...defineDashboardScene('dashboard-wide', pressButtonsContaining('Yesterday')), width: 1280 },
+  { name: 'dashboard-store', login: 'manager', route: '/dashboard' },
   { name: 'report-hub', login: 'owner', route: '/reports' },
   { name: 'report-no-permission', login: 'cashier', route: '/reports/revenue' },
   defineReportScene('revenue', 'revenue?storeId=all&preset=week'),
@@ -73,6 +73,10 @@ export const scenes = [
   defineReportScene('exchange-empty', 'exchange?preset=custom&startDate=2020-01-01&endDate=2020-01-31', openDetails),
   defineReportScene('coaches', 'coaches?storeId=all&preset=week'),
   defineReportScene('archive', 'archive?storeId=all&preset=archivedMonth'),
-  { ...defineReportScene('wide', 'revenue?storeId=all&preset=week'), width: 1280 },
-  { ...defineReportScene('wide-details', 'revenue?storeId=all&preset=week', openDetails), width: 1280 },
+  defineReportScene('stores', 'revenue', pressButtonsContaining('Choose a store')),
+  { name: 'report-empty', login: loginToEmptyChain, route: '/reports/revenue' },
+  {
+    ...defineReportScene('sorted', 'exchange?storeId=all&preset=month', openDetails, pressButtons('Amount')),
+    width: 1280,
+  },
 ];

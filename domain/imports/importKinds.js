@@ -4,6 +4,8 @@ export const MAX_FILE_MEGABYTES = 5;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 200;
+/** Rows per transaction. It keeps a batch of members, with its index entries, within Firestore's request limit. */
+export const IMPORT_BATCH_SIZE = 200;
 
 /** The encodings that a user can choose when a short CSV file is detected wrongly. */
 export const TEXT_ENCODINGS = ['UTF-8', 'GB18030', 'Big5', 'windows-1252'];

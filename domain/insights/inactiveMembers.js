@@ -1,12 +1,4 @@
-import {
-  compareAmounts,
-  roundAmount,
-  scaleAmount,
-  subtractAmount,
-  sumAmounts,
-  toCents,
-  ZERO_AMOUNT,
-} from '../money.js';
+import { compareAmounts, roundAmount, scaleAmount, subtractAmount, sumAmounts, toCents } from '../money.js';
 import { DAY_MS } from '../time.js';
 
 export const MIN_ABSENCE_DAYS = 21;
@@ -24,10 +16,7 @@ function isInactiveRegular({ visitCount, lastVisitAt, createdAt }, now) {
   return now - lastVisitAt > Math.max(MIN_ABSENCE_DAYS * DAY_MS, GAP_MULTIPLE * usualGapMs);
 }
 
-function describeMember(
-  { id, name, lifetimeSpend, openingSpend = ZERO_AMOUNT, visitCount, lastVisitAt, createdAt },
-  now,
-) {
+function describeMember({ id, name, lifetimeSpend, openingSpend, visitCount, lastVisitAt, createdAt }, now) {
   // An imported member's opening spend has no visits or dates here.
   const spend = subtractAmount(lifetimeSpend, openingSpend);
   const activeDays = Math.max(Math.round((lastVisitAt - createdAt) / DAY_MS), 30);

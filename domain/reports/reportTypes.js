@@ -30,6 +30,7 @@ const CARD_CHANGE_REPORT = {
     'cardRefundCents',
     'adjustmentCents',
     'exchangeCents',
+    'forfeitedBonusCents',
   ],
   groupings: ['changeType', 'day', 'store', 'staff'],
   groupFigures: ['topupCents', 'cardSpendCents'],

@@ -7,6 +7,7 @@ const FIELD_FORMATS = {
   subject: 'text',
   name: 'text',
   label: 'text',
+  fileName: 'text',
   identifier: 'text',
   phone: 'text',
   previousPhone: 'text',

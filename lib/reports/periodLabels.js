@@ -5,11 +5,12 @@ export function isSameYear(leftDate, rightDate) {
 }
 
 /** A range as text, with the year only where it is not that of `today`. */
-export function formatRange({ formatDate }, range, today) {
+export function formatRange({ t, formatDate, formatDateRange }, range, today) {
   const { startDate, endDate } = range;
-  const endText = formatDate(endDate, isSameYear(endDate, today) && isSameYear(startDate, today) ? 'short' : 'long');
-  if (isSingleDate(range)) return endText;
-  return `${formatDate(startDate, isSameYear(startDate, endDate) ? 'short' : 'long')} – ${endText}`;
+  if (isSingleDate(range)) return formatDate(endDate, isSameYear(endDate, today) ? 'short' : 'long');
+  if (!isSameYear(startDate, endDate)) return formatDateRange(range);
+  const dates = `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  return isSameYear(endDate, today) ? dates : t('reports.datesOfYear', { dates, year: endDate.slice(0, 4) });
 }
 
 /** The dashboard's names for a period (`label`) and the one before it (`previousLabel`), and the `comparisonText`. */

@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions';
 import { isEmail } from '../../domain/accounts/identifier.js';
 import { DomainError } from '../../domain/errors.js';
 
@@ -9,7 +8,7 @@ export function assertReachable({ smsService }, identifier) {
 }
 
 /** Sends by e-mail or SMS, as `identifier` requires. Resolves to whether the provider accepted the message. */
-export async function sendMessage({ emailService, smsService }, identifier, { subject, text }) {
+export async function sendMessage({ emailService, smsService, logger }, identifier, { subject, text }) {
   try {
     await (isEmail(identifier)
       ? emailService.send({ to: identifier, subject, text })

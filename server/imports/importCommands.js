@@ -1,9 +1,10 @@
 import { DomainError } from '../../domain/errors.js';
 import { countActions } from '../../domain/imports/entries.js';
-import { IMPORT_ACCESS, IMPORT_KINDS, MAX_FILE_BYTES } from '../../domain/imports/importKinds.js';
+import { IMPORT_ACCESS, IMPORT_BATCH_SIZE, IMPORT_KINDS, MAX_FILE_BYTES } from '../../domain/imports/importKinds.js';
 import { detectPlatform, matchColumns } from '../../domain/imports/matchColumns.js';
 import { importSettingsSchema, storeImportSchema, uploadImportSchema } from '../../domain/imports/schemas.js';
 import { sumCounters } from '../../domain/ledger/counters.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { assertAccess } from '../core/authorize.js';
 import { readTable } from './files/readTable.js';
 import {
@@ -15,7 +16,6 @@ import {
   writeFileBytes,
 } from './importStorage.js';
 import { IMPORTERS, loadEntries, planBatch } from './planImport.js';
-import { splitIntoBatches } from './splitIntoBatches.js';
 
 const EXAMPLE_SEARCH_ROW_COUNT = 20;
 
@@ -63,7 +63,7 @@ async function handleStartImport(context, { importId, columns, platform }) {
   const importJob = await loadImportJob(context, importId);
   if (importJob.status !== 'uploaded') return;
   const entries = await loadEntries(context, importJob, { columns, platform });
-  const batches = splitIntoBatches(entries);
+  const batches = splitIntoChunks(entries, IMPORT_BATCH_SIZE);
   batches.forEach((batch, batchIndex) => {
     documents.create(getBatchPath(importId, batchIndex), { batchIndex, content: encodeItems(batch), hasIssues: false });
   });

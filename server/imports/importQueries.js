@@ -1,12 +1,12 @@
 import { countActions } from '../../domain/imports/entries.js';
-import { IMPORT_ACCESS, WRITING_ACTIONS } from '../../domain/imports/importKinds.js';
+import { IMPORT_ACCESS, IMPORT_BATCH_SIZE, WRITING_ACTIONS } from '../../domain/imports/importKinds.js';
 import { importSettingsSchema, listImportIssuesSchema } from '../../domain/imports/schemas.js';
 import { addCounters } from '../../domain/ledger/counters.js';
 import { sumAmounts, ZERO_AMOUNT } from '../../domain/money.js';
 import { queryBatchesWithIssues } from '../../domain/queries/imports.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { decodeItems, loadImportJob } from './importStorage.js';
 import { loadEntries, planBatch } from './planImport.js';
-import { splitIntoBatches } from './splitIntoBatches.js';
 
 const SAMPLES_PER_ACTION = 200;
 const CONCURRENT_BATCH_COUNT = 4;
@@ -25,9 +25,9 @@ function addToPreview(preview, outcomes) {
 /** `counts` and the first outcomes (`samples`) by action, and the `totalAmount` of the rows that would be written. */
 async function handlePreviewImport(context, { importId, ...settings }) {
   const importJob = await loadImportJob(context, importId);
-  const batches = splitIntoBatches(await loadEntries(context, importJob, settings));
+  const batches = splitIntoChunks(await loadEntries(context, importJob, settings), IMPORT_BATCH_SIZE);
   const preview = { counts: {}, samples: {}, totalAmount: ZERO_AMOUNT };
-  for (const concurrentBatches of splitIntoBatches(batches, CONCURRENT_BATCH_COUNT)) {
+  for (const concurrentBatches of splitIntoChunks(batches, CONCURRENT_BATCH_COUNT)) {
     const plans = await Promise.all(
       concurrentBatches.map((entries) => planBatch(context, { kind: importJob.kind, entries, settings })),
     );

@@ -1,9 +1,9 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { DomainError } from '../../domain/errors.js';
 import { IMPORT_KINDS } from '../../domain/imports/importKinds.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { DAY_MS } from '../../domain/time.js';
 import { assertAccess } from '../core/authorize.js';
-import { splitIntoBatches } from './splitIntoBatches.js';
 
 // A document holds 1 MiB.
 const PART_BYTES = 900 * 1024;
@@ -30,7 +30,7 @@ export async function loadImportJob({ documents, store, user }, importId) {
 
 /** Keeps the file until the import starts, or for a day. Returns the number of parts. */
 export function writeFileBytes({ documents, now }, importId, bytes) {
-  const parts = splitIntoBatches(bytes, PART_BYTES);
+  const parts = splitIntoChunks(bytes, PART_BYTES);
   const expiresAt = new Date(now + UPLOAD_RETENTION_MS);
   parts.forEach((content, partIndex) => documents.create(getPartPath(importId, partIndex), { content, expiresAt }));
   return parts.length;

@@ -1,4 +1,5 @@
 import { DomainError } from '../../domain/errors.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { coversAccess } from '../../domain/staff/staffRules.js';
 import { buildClaims, buildUserAccess } from '../../domain/staff/staffUser.js';
 import { createPermissionError } from '../core/authorize.js';
@@ -36,7 +37,7 @@ export function writeAccessChange({ documents }, staffUser, changes) {
 
 /** The `complete` step of a command whose result lists the `userIds` whose access it changed. */
 export async function refreshChangedClaims({ services }, _input, { userIds }) {
-  for (let index = 0; index < userIds.length; index += CLAIMS_BATCH_SIZE) {
-    await Promise.all(userIds.slice(index, index + CLAIMS_BATCH_SIZE).map((userId) => refreshClaims(services, userId)));
+  for (const batch of splitIntoChunks(userIds, CLAIMS_BATCH_SIZE)) {
+    await Promise.all(batch.map((userId) => refreshClaims(services, userId)));
   }
 }

@@ -30,6 +30,7 @@ async function createStoreWithTablesAndGoods() {
   await typeInto('Hourly rate', '60');
   await pressButton('Save tables');
   await pressTab('Tables');
+  await screen.findByRole('button', { name: 'T1, Free' });
   await pressButton(/^Add goods, /);
   await typeInto('Name', 'Cola');
   await typeInto('Price', '5');

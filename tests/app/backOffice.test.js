@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { createUniqueEmail } from '../support/accountFixtures';
 import { createTestChain } from '../support/app/createTestChain';
-import { expectText, pressButton, pressTab, typeInto } from '../support/app/interactions';
+import { expectNoText, expectText, pressButton, pressTab, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 
 async function openFromMeAsOwner(linkName) {
@@ -50,8 +50,8 @@ test('the audit log narrows to one action', async () => {
   await pressButton('Action');
   await typeInto('Search', 'added a store');
   fireEvent.press(await screen.findByLabelText('Added a store'));
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Set up the chain/ })).not.toBeOnTheScreen());
-  expect(await screen.findByRole('button', { name: /^Added a store, Zhou Wei\sOld Town/ })).toBeOnTheScreen();
+  await expectNoText('Set up the chain');
+  expect(await screen.findByRole('button', { name: /^Added a store, .*Zhou Wei\sOld Town/ })).toBeOnTheScreen();
 });
 
 test("the owner's export is saved as a ZIP file", async () => {
@@ -69,4 +69,16 @@ test('choosing Chinese translates the app at once', async () => {
   await pressButton(/^Language/);
   await pressButton('简体中文');
   await expectText('设置');
+});
+
+test('adding a store leads to its set-up', async () => {
+  await openFromMeAsOwner(/^Business and stores/);
+
+  await pressButton('Add a store');
+  await typeInto('Store name', 'West Lake');
+  await pressButton('Save');
+  await screen.findByLabelText(/^West Lake, Shanghai/);
+  await pressButton('Set it up');
+
+  await expectText('Set up West Lake');
 });

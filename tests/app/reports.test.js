@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { DAY_MS } from '../../domain/time.js';
 import { createTestChain, TEST_START_TIME } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
@@ -64,10 +65,13 @@ test("a card opens its report for the dashboard's range", async () => {
   expect(await screen.findByLabelText('Revenue, ¥30.00')).toBeOnTheScreen();
 });
 
-test('a report groups by staff member', async () => {
+test('a report groups by staff member, and a group opens their bills', async () => {
   await openAsManager('/reports/revenue?preset=week');
   await pressButton('Staff');
-  expect(await screen.findByLabelText(/^Li Na, ¥42.50/)).toBeOnTheScreen();
+  await pressButton(/^Li Na, ¥42.50/);
+
+  expect(await screen.findByDisplayValue('Li Na')).toBeOnTheScreen();
+  expect(await screen.findAllByRole('button', { name: /^Counter sale/ })).toHaveLength(2);
 });
 
 test('a search with no match says so', async () => {
@@ -100,4 +104,23 @@ test("the reconciliation confirms that the books match the members' cards", asyn
   await renderApp({ chain, actor: chain.manager, route: '/reports' });
   await pressButton(/^Balance reconciliation/);
   await expectText("The books match the members' cards across the chain.");
+});
+
+test('a wide table sorts days by date, not by their names', async () => {
+  const phoneWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...phoneWindow, width: 1280 } });
+  try {
+    await openAsManager('/reports/revenue?preset=week');
+    await expectText('Thu 7 Jan');
+
+    await pressButton('Day');
+
+    expect(screen.getAllByText(/^\w{3} \d Jan$/).map(({ props }) => props.children)).toEqual([
+      'Thu 7 Jan',
+      'Fri 8 Jan',
+    ]);
+  } finally {
+    await screen.unmountAsync();
+    Dimensions.set({ window: phoneWindow });
+  }
 });

@@ -66,6 +66,7 @@ function createRegulars({ gapDays, absentDays }) {
     name: id,
     visitCount: 11,
     lifetimeSpend: '1100.00',
+    openingSpend: '0.00',
     lastVisitAt,
     createdAt: lastVisitAt - 10 * gapDays * DAY_MS,
   }));

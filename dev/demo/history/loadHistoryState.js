@@ -14,9 +14,21 @@ function listStoreProfiles({ staff, stores }) {
   );
   const generousCashier = asCashier(staff.secondCashier, 0.1);
   return [
-    { store: stores.riverside, demand: 1, cashiers: [cashier, cashier, generousCashier, manager], supervisor: manager },
-    { store: stores.oldTown, demand: 0.66, cashiers: [generousCashier, areaManager], supervisor: areaManager },
-    { store: stores.westLake, demand: 0.48, cashiers: [areaManager], supervisor: areaManager },
+    {
+      store: stores.riverside,
+      earlyDemand: 0.35,
+      demand: 1,
+      cashiers: [cashier, cashier, generousCashier, manager],
+      supervisor: manager,
+    },
+    {
+      store: stores.oldTown,
+      earlyDemand: 0.08,
+      demand: 0.66,
+      cashiers: [generousCashier, areaManager],
+      supervisor: areaManager,
+    },
+    { store: stores.westLake, earlyDemand: 0.04, demand: 0.48, cashiers: [areaManager], supervisor: areaManager },
   ];
 }
 

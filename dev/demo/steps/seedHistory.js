@@ -23,14 +23,14 @@ const PAYOUT_WEEKDAY = 2;
 const PAYOUT_DELAY_MS = 4 * DAY_MS;
 const LATE_PLATFORM = { platform: 'douyin', unpaidMs: 30 * DAY_MS };
 
-/** The halls grew to today's trade over the past months, which also keeps the older months quick to write. */
-function getGrowthFactor(ageInDays) {
-  return 0.06 + 0.94 * Math.exp(-Math.max(ageInDays - FULL_DEMAND_DAY_COUNT, 0) / 20);
+/** Each store grew from `earlyDemand` to `demand`. Writing every month at full demand would take minutes. */
+function getDemand({ earlyDemand, demand }, ageInDays) {
+  return earlyDemand + (demand - earlyDemand) * Math.exp(-Math.max(ageInDays - FULL_DEMAND_DAY_COUNT, 0) / 25);
 }
 
 function drawMember({ activeMembers, inactiveMembers, random, documents, now }, { store, startedAt }) {
   const isBeforeAbsence = now - startedAt > INACTIVE_MEMBER_ABSENCE_MS;
-  const isInactiveMember = isBeforeAbsence && store.id === inactiveMembers[0]?.storeId && random.chance(0.35);
+  const isInactiveMember = isBeforeAbsence && store.id === inactiveMembers[0]?.storeId && random.chance(0.12);
   if (!isInactiveMember && !random.chance(0.18)) return null;
   const candidates = isInactiveMember ? inactiveMembers : activeMembers;
   const member = random.pick(candidates.filter(({ createdAt }) => createdAt < startedAt));
@@ -48,7 +48,7 @@ function drawCoach({ random, coachFreeTimes }, { coaches, startedAt, endedAt }) 
 function listEndedVisits({ storeProfiles, random, now }, date, ageInDays) {
   return storeProfiles
     .flatMap((profile) => {
-      const demand = profile.demand * getGrowthFactor(ageInDays);
+      const demand = getDemand(profile, ageInDays);
       return listVisits({ ...profile, date, demand, random }).map((visit) => ({ ...profile, ...visit }));
     })
     .filter(({ endedAt }) => endedAt + MINUTE_MS < now)

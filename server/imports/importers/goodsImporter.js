@@ -2,11 +2,11 @@ import { buildOutcome, refuseEntry } from '../../../domain/imports/entries.js';
 import { queryGoodsByNames } from '../../../domain/queries/imports.js';
 import { queryCategories } from '../../../domain/queries/stock.js';
 import { validateInput } from '../../../domain/schemas.js';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks.js';
 import { saveGoodsSchema } from '../../../domain/stock/schemas.js';
 import { getStockLevelPath } from '../../../domain/stock/stockLevels.js';
 import { getSalesWarehouse, postStockMoves } from '../../stock/postStockMoves.js';
 import { getBarcodePath, getGoodsCostPath, writeGoods } from '../../stock/writeGoods.js';
-import { splitIntoBatches } from '../splitIntoBatches.js';
 
 const MAX_IN_FILTER_VALUES = 30;
 
@@ -19,7 +19,7 @@ async function loadCategoryIdsByName(documents) {
 async function findStoredGoods(documents, rows) {
   const barcodes = rows.map(({ barcode }) => barcode).filter(Boolean);
   const barcodeOwners = (await documents.getAll(barcodes.map(getBarcodePath))).filter(Boolean);
-  const nameBatches = splitIntoBatches(
+  const nameBatches = splitIntoChunks(
     rows.map(({ name }) => name),
     MAX_IN_FILTER_VALUES,
   );

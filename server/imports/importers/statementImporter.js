@@ -1,11 +1,11 @@
 import { buildOutcome } from '../../../domain/imports/entries.js';
-import { MAX_ROW_COUNT } from '../../../domain/imports/importKinds.js';
+import { IMPORT_BATCH_SIZE, MAX_ROW_COUNT } from '../../../domain/imports/importKinds.js';
 import { compareAmounts, isPositiveAmount } from '../../../domain/money.js';
 import { queryReceivableVouchers } from '../../../domain/queries/vouchers.js';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks.js';
 import { isReceivable } from '../../../domain/vouchers/voucher.js';
 import { getPostingDate } from '../../ledger/postLedgerEntry.js';
 import { postPayout } from '../../vouchers/postPayout.js';
-import { splitIntoBatches } from '../splitIntoBatches.js';
 
 function loadVouchers(documents, entries) {
   return documents.getAll(entries.map(({ fields }) => `vouchers/${fields.code}`));
@@ -46,7 +46,7 @@ async function applyChanges(context, payouts) {
 /** The latest date on which one of the statement's vouchers was redeemed here; undefined if none was. */
 async function findLastCoveredDate({ documents, store }, entries, platform) {
   const dates = new Set();
-  for (const batch of splitIntoBatches(entries)) {
+  for (const batch of splitIntoChunks(entries, IMPORT_BATCH_SIZE)) {
     for (const voucher of await loadVouchers(documents, batch)) {
       const isCovered = voucher?.status === 'redeemed' && voucher.storeId === store.id && voucher.platform === platform;
       if (isCovered) dates.add(voucher.businessDate);
