@@ -50,7 +50,7 @@ export function BillMenu({ session }) {
   const { receipt } = session;
   const isCorrectable = receipt && !session.isArchived && can('session.reverse');
   const options = [
-    { value: 'history', icon: 'clock', tone: 'info' },
+    { value: 'history', icon: 'list', tone: 'info' },
     receipt && {
       value: 'paper',
       icon: 'printer',

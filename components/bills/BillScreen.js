@@ -10,7 +10,6 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import { getBillTitle } from '../../lib/checkout/billLabels';
 import { listDetailRows } from '../../lib/checkout/describeBill';
 import { sizes } from '../../lib/design/tokens';
-import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { BillCard } from '../checkout/BillCard';
 import { ValueRows } from '../checkout/ValueRows';
@@ -43,7 +42,7 @@ function BillContent({ session, isNew }) {
 
 /** Any bill of any date. `isNew` is the receipt that follows a settlement. `onBack={null}` is for a detail pane. */
 export function BillScreen({ storeId, sessionId, isNew = false, onBack }) {
-  const { t, formatDateTime } = useFormat();
+  const { t } = useFormat();
   const { can, selectStore } = useStaff();
   const resource = useServerQuery('getBill', { storeId, sessionId });
   const session = resource.data?.session;
@@ -64,16 +63,10 @@ export function BillScreen({ storeId, sessionId, isNew = false, onBack }) {
     router.push(`/order/${sessionId}`);
   }
 
-  const subtitle =
-    receipt &&
-    joinDetails([
-      t('checkout.receiptNumber', { number: receipt.number }),
-      formatDateTime(receipt.settledAt, session.timezone),
-    ]);
   const header = (
     <ScreenHeader
       title={session ? getBillTitle(t, session) : t('checkout.bill')}
-      subtitle={subtitle}
+      subtitle={receipt && t('checkout.receiptNumber', { number: receipt.number })}
       onBack={isNew ? handleDone : onBack}
     >
       {receipt && <IconButton icon="share" label={t('common.share')} onPress={shareReceipt} />}

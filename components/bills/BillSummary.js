@@ -15,7 +15,7 @@ import { ValueRow } from '../ui/ValueRow';
 
 /** The head of a bill: its state and amount, the change to give on a new receipt, and why it was undone. */
 export function BillSummary({ session, amountDue, isNew }) {
-  const { t, formatMoney, formatMessage } = useFormat();
+  const { t, formatDateTime, formatMoney, formatMessage } = useFormat();
   const { tones } = useColors();
   const { receipt, closure, reversal } = session;
   const status = getBillStatus(session);
@@ -31,6 +31,11 @@ export function BillSummary({ session, amountDue, isNew }) {
           <Text variant="figure" fit>
             {formatMoney(amountDue)}
           </Text>
+          {!isUnsettled(session) && (
+            <Text variant="meta" color="muted">
+              {formatDateTime(session.closedAt, session.timezone)}
+            </Text>
+          )}
         </Column>
       </Column>
       {isNew && receipt?.change && isPositiveAmount(receipt.change) && (

@@ -27,7 +27,7 @@ function getPaymentText(t, { status, methods }) {
   return methods.length > 1 ? t('checkout.bills.split') : t(`checkout.payInFull.${methods[0]}`);
 }
 
-function BillRow({ bill, onPress }) {
+function BillRow({ bill, isSelected, onPress }) {
   const { t, formatMoney, formatTime } = useFormat();
   const { status, methods } = bill;
   const iconStyle = methods.length === 1 ? PAYMENT_METHOD_STYLES[methods[0]] : BILL_STATUS_STYLES[status];
@@ -39,7 +39,8 @@ function BillRow({ bill, onPress }) {
       value={formatMoney(bill.amount)}
       valueColor={status === 'settled' ? 'text' : 'muted'}
       valueDetail={getPaymentText(t, bill)}
-      hasChevron={false}
+      aria-selected={isSelected}
+      hasChevron={isSelected}
       onPress={onPress}
     />
   );
@@ -89,7 +90,9 @@ export function BillsScreen() {
           resource={bills}
           isSearching={searchText !== ''}
           empty={{ icon: 'file-text', title: t('checkout.bills.empty'), message: t('checkout.bills.emptyHint') }}
-          renderItem={(bill) => <BillRow bill={bill} onPress={() => handleOpen(bill)} />}
+          renderItem={(bill) => (
+            <BillRow bill={bill} isSelected={isTablet && bill.id === selectedId} onPress={() => handleOpen(bill)} />
+          )}
         />
       </Screen>
     </SplitView>

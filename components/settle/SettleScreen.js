@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/sessions/useSession';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getBillRoute } from '../../lib/checkout/billLabels';
+import { sizes } from '../../lib/design/tokens';
 import { useRuntime } from '../../providers/AccountProvider';
 import { useStaff } from '../../providers/StaffContext';
 import { useColors } from '../../providers/ThemeProvider';
@@ -14,12 +15,14 @@ import { ResourceScreen } from '../ui/ResourceScreen';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SettleForm } from './SettleForm';
+import { UnconfirmedPayments } from './UnconfirmedPayments';
 
-function StatusScreen(emptyStateProps) {
+function StatusScreen({ children, ...emptyStateProps }) {
   const { t } = useFormat();
   return (
-    <Screen header={<ScreenHeader title={t('checkout.settle.title')} />}>
+    <Screen maxWidth={sizes.sheetWidth} header={<ScreenHeader title={t('checkout.settle.title')} />}>
       <EmptyState {...emptyStateProps} />
+      {children}
     </Screen>
   );
 }
@@ -39,7 +42,7 @@ export function SettleScreen({ sessionId }) {
     router.replace(getBillRoute({ id: sessionId, storeId: store.id }));
   }
 
-  if (settlement.isOutcomeUnknown) {
+  if (settlement.unconfirmedInput) {
     return (
       <StatusScreen
         icon={isOnline ? 'loader' : 'wifi-off'}
@@ -52,7 +55,9 @@ export function SettleScreen({ sessionId }) {
           variant: 'secondary',
           onPress: commandQueue.replayCommands,
         }}
-      />
+      >
+        <UnconfirmedPayments input={settlement.unconfirmedInput} />
+      </StatusScreen>
     );
   }
   // The listener drops a settled session before the reply arrives.

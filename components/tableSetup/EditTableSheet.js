@@ -24,7 +24,7 @@ export function EditTableSheet({ table, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={t('tableSetup.editTable', { label: table.label })}
+      title={t('checkout.tableBill', { label: table.label })}
       subtitle={t('tableSetup.openBillsKeepRates')}
       onClose={onClose}
     >

@@ -39,6 +39,11 @@ async function loginToPinChain({ services, clock }) {
   return cashier.email;
 }
 
+async function requestPin(page) {
+  await pressButton(page, 'Card', { exact: true });
+  await page.getByText('Enter the card PIN').waitFor();
+}
+
 async function getPendingSettleRoute(demo) {
   return `/settle/${(await findByField(demo, 'requests', 'kind', 'discount')).payload.sessionId}`;
 }
@@ -76,7 +81,7 @@ export const scenes = [
   }),
   defineSettleScene('-gift', pressButtons('Coupons and discounts', /^Gift/)),
   defineSettleScene('-items', pressButtons('Coupons and discounts', /^See what/)),
-  defineSettleScene('-pin', pressButtons('Card'), { login: loginToPinChain, route: '/settle/pin-bill' }),
+  defineSettleScene('-pin', requestPin, { login: loginToPinChain, route: '/settle/pin-bill' }),
   defineSettleScene('-pending', pressButtons(/is waiting for a manager/), { route: getPendingSettleRoute }),
   defineSettleScene('-gone', undefined, { route: '/settle/unknown' }),
   { name: 'checkout-bill-new', login: 'cashier', route: cashBillRoute },

@@ -1,15 +1,10 @@
 import { useMemo, useState } from 'react';
-import { isQuoteCurrent } from '../../domain/checkout/quote.js';
+import { buildQuote, isQuoteCurrent, isReducedQuote } from '../../domain/checkout/quote.js';
 import { compareAmounts } from '../../domain/money.js';
 import { calculateSessionTotals } from '../../domain/sessions/sessionTotals.js';
 import { REQUEST_TIMEOUT_MS } from '../../lib/api/createApi';
 import { useRuntime } from '../../providers/AccountProvider';
 import { useClockValue } from '../useNow';
-
-/** Changes when a member, coupon, package, discount or gift does. */
-function getTermsKey({ member, coupon, package: sessionPackage }, { discountAmount, giftAmount }) {
-  return JSON.stringify([member?.id, member?.discountPct, coupon?.id, sessionPackage?.id, discountAmount, giftAmount]);
-}
 
 /**
  * Prices `session` at a fixed instant, which moves on shortly before the server would refuse it. When the amount
@@ -22,17 +17,14 @@ export function useQuote(session) {
   if (!isCurrent) setQuotedAt(getNow());
 
   const totals = useMemo(() => calculateSessionTotals(session, quotedAt), [session, quotedAt]);
-  const current = { amount: totals.amountDue, termsKey: getTermsKey(session, totals), quotedAt };
+  const current = buildQuote(session, totals, quotedAt);
   const [confirmed, setConfirmed] = useState(current);
-  const comparison = compareAmounts(current.amount, confirmed.amount);
-  if (current.termsKey !== confirmed.termsKey) {
-    setConfirmed(comparison <= 0 ? current : { ...confirmed, termsKey: current.termsKey });
-  }
+  if (isReducedQuote(current, confirmed)) setConfirmed(current);
 
   return {
     quotedAt,
     totals,
-    previousAmount: comparison === 0 ? null : confirmed.amount,
+    previousAmount: compareAmounts(current.amount, confirmed.amount) === 0 ? null : confirmed.amount,
     wasRefreshed: quotedAt !== confirmed.quotedAt,
     confirmAmount: () => setConfirmed(current),
     refreshQuote: () => setQuotedAt(getNow()),

@@ -33,6 +33,7 @@ export function useSettleForm({ session, isSynced, settlement, paymentDraft }) {
     try {
       await settlement.submitSettlement(input);
     } catch (error) {
+      // A user who cannot read the member learns of the PIN from the server.
       if (error.reason === 'PIN_REQUIRED') return setPinInput(input);
       if (['QUOTE_EXPIRED', 'REDUCTION_OVER_LIMIT'].includes(error.reason)) quote.refreshQuote();
       throw error;
@@ -42,15 +43,9 @@ export function useSettleForm({ session, isSynced, settlement, paymentDraft }) {
   function submitPlan({ payments, cashTendered }) {
     const { storeId, id: sessionId, memberId } = session;
     const expectedAmountDue = bill.amountDue;
-    return submitInput({
-      storeId,
-      sessionId,
-      memberId,
-      endedAt: quote.quotedAt,
-      expectedAmountDue,
-      payments,
-      cashTendered,
-    });
+    const input = { storeId, sessionId, memberId, endedAt: quote.quotedAt, expectedAmountDue, payments, cashTendered };
+    const needsPin = member?.hasPin && payments.some(({ method }) => method === 'member_card');
+    return needsPin ? setPinInput(input) : submitInput(input);
   }
 
   /** A card that cannot cover the bill is entered with its balance, ready for a split. */

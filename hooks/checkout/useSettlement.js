@@ -18,7 +18,7 @@ function showReceipt({ storeId, sessionId }) {
 
 /**
  * Sends the settlement of one session and opens its receipt. An attempt whose reply was lost is repeated by the queue,
- * also after a restart: `isOutcomeUnknown` holds until it is answered, and `lateError` is its refusal.
+ * also after a restart: `unconfirmedInput` is its input until it is answered, and `lateError` is its refusal.
  */
 export function useSettlement(sessionId) {
   const { commandLog } = useRuntime();
@@ -54,7 +54,7 @@ export function useSettlement(sessionId) {
 
   return {
     isSending,
-    isOutcomeUnknown: Boolean(attempt) && attempt.status !== 'failed',
+    unconfirmedInput: attempt && attempt.status !== 'failed' ? attempt.input : null,
     lateError: attempt?.error ?? null,
     submitSettlement,
     dismissLateError,

@@ -37,6 +37,7 @@ export function renderPrintDocument({ title, body, paperWidthMm }) {
           .amount { padding-left: 0.8em; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
           .total, .total td { border-top: 1px solid; font-weight: bold; }
           .muted { color: ${paperWidthMm ? 'black' : lightColors.muted}; font-size: 0.9em; }
+          td.muted { padding: 0 0 0.2em 0.8em; }
           .center { text-align: center; }
         </style>`}
       </head>
