@@ -25,10 +25,9 @@ export default {
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/tests'],
   testMatch: ['<rootDir>/tests/(app|acceptance)/**/*.test.js'],
-  // One worker, restarted when it grows: each test file leaves its copy of the app in memory.
-  maxWorkers: 1,
-  workerIdleMemoryLimit: '1200MB',
-  testTimeout: 180_000,
+  // RTK Query's last timer fires half a second after a test ends.
+  openHandlesTimeout: 5000,
+  testTimeout: 300_000,
   setupFilesAfterEnv: ['<rootDir>/tests/support/app/setupJest.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

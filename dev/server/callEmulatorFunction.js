@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 /** Calls a function in the emulator over HTTP. A refusal throws an Error with its `reason` and `values`. */
 export async function callEmulatorFunction({ port, name, data, idToken }) {
-  // Jest's React Native environment replaces fetch, so this uses node:http.
+  // A new connection for each call, because the emulator may have closed an idle one.
   const response = await new Promise((resolve, reject) => {
     const headers = { 'content-type': 'application/json', ...(idToken && { authorization: `Bearer ${idToken}` }) };
     request(

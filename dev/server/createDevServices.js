@@ -3,6 +3,7 @@ import { createPasswordService } from '../../server/services/createPasswordServi
 import { createFakeEmailService } from '../fakes/createFakeEmailService.js';
 import { createFakePushService } from '../fakes/createFakePushService.js';
 import { createFakeSmsService } from '../fakes/createFakeSmsService.js';
+import { retryClosedTransactions } from './retryClosedTransactions.js';
 
 function getEmulatorPasswordSettings() {
   return {
@@ -15,6 +16,7 @@ function getEmulatorPasswordSettings() {
 export function createDevServices(app, printLine = console.log) {
   const baseServices = createBaseServices(app);
   const { firestore } = baseServices;
+  retryClosedTransactions(firestore);
   return {
     ...baseServices,
     emailService: createFakeEmailService(firestore, printLine),

@@ -12,7 +12,14 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: jest.fn(() => [{ granted: false, status: 'denied' }]),
 }));
 
-configure({ asyncUtilTimeout: 45_000 });
+// Loading a route can block this process for longer than the emulators keep an idle connection, and a request on the
+// closed connection would fail.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, options) =>
+  nodeFetch(url, { ...options, headers: { ...options?.headers, connection: 'close' } });
+
+// With a cold cache, the first screen is compiled while a test waits for it.
+configure({ asyncUtilTimeout: 90_000 });
 
 // Updates arrive from the emulators at any moment, outside act(); the tests wait for what appears on screen.
 beforeEach(() => {
