@@ -1,4 +1,4 @@
-import { rateWindowSchema } from '../../domain/tables/schemas.js';
+import { createRateWindowSchema } from '../../domain/tables/schemas.js';
 import { WEEKDAYS } from '../../domain/time.js';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,9 +10,13 @@ import { Grid } from '../ui/Grid';
 
 const NEW_WINDOW = { weekdays: [5, 6], startTime: '19:00', endTime: '02:00', rate: '' };
 
-export function RateWindowSheet({ rateWindow, onSave, onRemove, onClose }) {
+export function RateWindowSheet({ rateWindow, otherWindows, onSave, onRemove, onClose }) {
   const { t, formatWeekday } = useFormat();
-  const form = useForm({ schema: rateWindowSchema, initialValues: rateWindow ?? NEW_WINDOW, onSubmit: onSave });
+  const form = useForm({
+    schema: createRateWindowSchema(otherWindows),
+    initialValues: rateWindow ?? NEW_WINDOW,
+    onSubmit: onSave,
+  });
   const removeAction = rateWindow && { label: t('common.remove'), onPress: onRemove };
   return (
     <FormSheet

@@ -50,6 +50,7 @@ export function RateWindowsField() {
       {editedIndex !== null && (
         <RateWindowSheet
           rateWindow={rateWindows[editedIndex]}
+          otherWindows={rateWindows.filter((_, index) => index !== editedIndex)}
           onSave={replaceEditedWindow}
           onRemove={() => replaceEditedWindow()}
           onClose={() => setEditedIndex(null)}

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { queryTableTypes } from '../../domain/queries/core.js';
-import { useCollection } from '../../hooks/useSubscription';
-import { useStaff } from '../../providers/StaffContext';
+import { useTableTypes } from '../../hooks/sessions/useTableTypes';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField } from '../form/ChoiceField';
 
 export function TablePricingFields() {
   const { t } = useTranslation();
-  const { store } = useStaff();
-  const tableTypes = useCollection(queryTableTypes({ storeId: store.id })).data ?? [];
+  const tableTypes = useTableTypes().data ?? [];
   const typeOptions = [
     { value: null, label: t('tableSetup.noType') },
     ...tableTypes.map(({ id, name }) => ({ value: id, label: name })),

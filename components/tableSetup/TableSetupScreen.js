@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { queryStoreTables, queryTableTypes } from '../../domain/queries/core.js';
+import { queryStoreTables } from '../../domain/queries/core.js';
+import { useTableTypes } from '../../hooks/sessions/useTableTypes';
 import { useFormat } from '../../hooks/useFormat';
 import { useCollection } from '../../hooks/useSubscription';
+import { sizes } from '../../lib/design/tokens';
 import { useStaff } from '../../providers/StaffContext';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -40,10 +42,9 @@ function TableList() {
 
 function TableTypeList() {
   const { t } = useFormat();
-  const { store } = useStaff();
   return (
     <ResourceList
-      resource={useCollection(queryTableTypes({ storeId: store.id }))}
+      resource={useTableTypes()}
       empty={{ icon: 'clock', title: t('tableSetup.noTypes'), message: t('tableSetup.noTypesHint') }}
       renderItem={({ id, name, rateWindows }) => (
         <ListRow
@@ -70,6 +71,7 @@ export function TableSetupScreen() {
   return (
     <Screen
       scroll={false}
+      maxWidth={sizes.formWidth}
       header={<ScreenHeader title={t('tableSetup.title')} subtitle={store.name} />}
       footer={
         <Button flex={1} icon="plus" label={t(`tableSetup.add.${sectionName}`)} onPress={() => router.push(addRoute)} />

@@ -19,6 +19,14 @@ function hasNoOverlap(rateWindows) {
   );
 }
 
+/** One window, checked against the `otherWindows` of its type. */
+export function createRateWindowSchema(otherWindows) {
+  return rateWindowSchema.refine((window) => !otherWindows.some((other) => doWindowsOverlap(window, other)), {
+    message: 'WINDOWS_OVERLAP',
+    path: ['weekdays'],
+  });
+}
+
 export const saveTableTypeSchema = z.object({
   storeId: idSchema,
   tableTypeId: idSchema.optional(),

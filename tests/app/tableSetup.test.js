@@ -59,6 +59,16 @@ test('a special rate is saved with its table type', async () => {
   ]);
 });
 
+test('a special rate that overlaps another is refused in its own sheet', async () => {
+  const chain = await createTestChain();
+  const route = '/table-setup/type?weekdays=5&startTime=18:00&endTime=20:00&rate=45.00';
+  await renderApp({ chain, actor: chain.manager, route });
+  await pressButton('Add a special rate');
+  await typeInto('Hourly rate', '120');
+  await pressButton('Done');
+  await expectText(/^Two special rates cover the same hours/);
+});
+
 test('a rate proposed by an insight is filled in', async () => {
   const chain = await createTestChain();
   const route = '/table-setup/type?weekdays=1,2&startTime=13:00&endTime=17:00&rate=45.00';
