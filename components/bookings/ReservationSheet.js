@@ -41,7 +41,11 @@ export function ReservationSheet({ reservation, onClose }) {
   return (
     <Sheet title={guestName} subtitle={t(`bookings.statuses.${status}`)} footer={footer} onClose={onClose}>
       <RowGroup>
-        <ListRow icon="clock" title={formatBookingPeriod(format, reservation)} subtitle={tableLabel} />
+        <ListRow
+          icon="clock"
+          title={formatBookingPeriod(format, reservation)}
+          subtitle={t('members.tableBill', { label: tableLabel })}
+        />
         {phone && (
           <ListRow
             icon="phone"

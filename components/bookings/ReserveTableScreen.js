@@ -52,14 +52,15 @@ export function ReserveTableScreen({ initialDate }) {
       subtitle={store.name}
       submitLabel={t('bookings.confirmReserve')}
     >
+      <GuestFields />
+      <SectionHeader title={t('bookings.whenAndWhere')} />
       <ReservationPeriodFields today={today} />
       <SelectField
         name="tableId"
         label={t('bookings.table')}
         options={[{ value: null, label: t('bookings.anyTable') }, ...tableOptions]}
       />
-      <SectionHeader title={t('bookings.guest')} />
-      <GuestFields />
+
       <TextField name="note" label={t('common.note')} />
     </FormScreen>
   );

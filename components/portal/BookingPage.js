@@ -48,9 +48,10 @@ export function BookingPage() {
       <ResourceView resource={resource}>
         {({ freeTables, schedule: { matches, bookings, reservations } }) => (
           <>
+            <OwnBookingList bookings={bookings} reservations={reservations} />
             <SectionHeader title={t('portal.freeNow')} />
             <FreeTables tableCounts={freeTables.stores} />
-            <OwnBookingList bookings={bookings} reservations={reservations} />
+
             <SectionHeader title={t('portal.matches.title')} />
             {matches.map((match) => (
               <OpenMatch key={match.id} match={match} bookings={bookings} />

@@ -12,6 +12,7 @@ import { TextField } from '../form/TextField';
 import { PinField } from '../members/PinField';
 import { Button } from '../ui/Button';
 import { HallStoreField } from './HallStoreField';
+import { PortalBenefits } from './PortalBenefits';
 import { WelcomeLayout } from './WelcomeLayout';
 
 function JoinForm() {
@@ -53,6 +54,7 @@ export function JoinScreen() {
     <WelcomeLayout title={hall.name} message={t(`portal.join.steps.${step}`, { phone })}>
       {step === 'newMember' && <JoinForm />}
       {step === 'cardFound' && <Button label={t('portal.join.openCard')} onPress={() => linkOwnCard({ chainId })} />}
+      {step === 'cardFound' && <PortalBenefits />}
       <SignOutButton variant="link" />
     </WelcomeLayout>
   );

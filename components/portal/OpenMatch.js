@@ -9,6 +9,7 @@ import { Badge } from '../ui/Badge';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+import { Text } from '../ui/Text';
 
 const TONE_BY_STATE = { open: 'accent', booked: 'info', full: 'neutral' };
 
@@ -56,7 +57,9 @@ export function OpenMatch({ match, bookings }) {
           confirmLabel={t('portal.matches.book')}
           onConfirm={handleConfirm}
           onClose={() => setChosenSlot(null)}
-        />
+        >
+          {match.note ? <Text>{match.note}</Text> : null}
+        </ConfirmSheet>
       )}
     </>
   );

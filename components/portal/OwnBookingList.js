@@ -75,9 +75,9 @@ export function OwnBookingList({ bookings, reservations }) {
       </RowGroup>
       {chosenEntry && (
         <ConfirmSheet
-          title={chosenEntry.title}
-          message={formatDetail(chosenEntry)}
-          confirmLabel={t('portal.bookings.cancel')}
+          title={t('portal.bookings.cancelTitle')}
+          message={joinDetails([chosenEntry.title, formatDetail(chosenEntry)])}
+          confirmLabel={t('bookings.cancelBooking')}
           cancelLabel={t('bookings.keep')}
           isDestructive
           onConfirm={handleConfirm}

@@ -1,6 +1,5 @@
 import { getCouponStatus } from '../../domain/promotions/coupon.js';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../lib/i18n/joinDetails';
 import { formatCouponValue } from '../../lib/promotions/formatCouponValue';
 import { ListRow } from '../ui/ListRow';
 
@@ -16,13 +15,16 @@ export function CouponRow({ coupon, date, showsHolder = false, onPress }) {
     endDate: coupon.validTo,
   });
   const holderName = showsHolder && (coupon.memberName ?? t('promotions.anyone'));
+  const valueText = formatCouponValue(format, coupon);
   return (
     <ListRow
       icon="tag"
       tone={TONE_BY_STATUS[status] ?? 'neutral'}
       title={coupon.name}
-      subtitle={joinDetails([holderName, statusText])}
-      value={formatCouponValue(format, coupon)}
+      subtitle={holderName || statusText}
+      value={valueText}
+      valueDetail={holderName && statusText}
+      label={[coupon.name, holderName, statusText, valueText].filter(Boolean).join(', ')}
       valueColor={status === 'usable' ? 'accent' : 'muted'}
       onPress={onPress}
     />

@@ -19,7 +19,7 @@ export function PointRewardRow({ reward, missingPoints = 0, onPress }) {
       ])}
       value={formatPoints(format, reward.points)}
       valueDetail={reward.active ? missingText : t('common.inactive')}
-      hasChevron={false}
+
       onPress={onPress}
     />
   );

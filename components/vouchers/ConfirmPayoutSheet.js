@@ -1,4 +1,4 @@
-import { compareAmounts, subtractAmount } from '../../domain/money.js';
+import { isPositiveAmount, negateAmount, subtractAmount, ZERO_AMOUNT } from '../../domain/money.js';
 import { useCommand } from '../../hooks/useCommand';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,10 +7,15 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 /** `payout` holds the values of PayoutSheet, and `receivable` is the resource of `previewPayout` for them. */
 export function ConfirmPayoutSheet({ payout, receivable, onRecorded, onClose }) {
-  const { t, formatMessage, formatSignedMoney } = useFormat();
+  const { t, formatMessage } = useFormat();
   const { showSuccess } = useFeedback();
   const recordPayout = useCommand('recordPayout', { movesMoney: true });
   const { expectedAmount, voucherCount } = receivable.data;
+
+  const shortfall = subtractAmount(expectedAmount, payout.amount);
+  const differenceText = isPositiveAmount(shortfall)
+    ? formatMessage('vouchers.payoutShort', { amount: shortfall })
+    : formatMessage('vouchers.payoutOver', { amount: negateAmount(shortfall) });
 
   async function handleConfirm() {
     try {
@@ -34,14 +39,7 @@ export function ConfirmPayoutSheet({ payout, receivable, onRecorded, onClose }) 
       onConfirm={handleConfirm}
       onClose={onClose}
     >
-      {compareAmounts(payout.amount, expectedAmount) !== 0 && (
-        <Banner
-          tone="warning"
-          message={t('vouchers.payoutDifference', {
-            difference: formatSignedMoney(subtractAmount(payout.amount, expectedAmount)),
-          })}
-        />
-      )}
+      {shortfall !== ZERO_AMOUNT && <Banner tone="warning" message={differenceText} />}
     </ConfirmSheet>
   );
 }

@@ -21,8 +21,9 @@ import { VoucherFilters } from './VoucherFilters';
 import { VoucherFormSheet } from './VoucherFormSheet';
 import { VoucherRow } from './VoucherRow';
 
+const DEALS_ROUTE = '/platform-orders/deals';
 const MENU_ITEMS = [
-  { name: 'deals', icon: 'bookmark', route: '/platform-orders/deals' },
+  { name: 'deals', icon: 'bookmark', route: DEALS_ROUTE },
   { name: 'importStatement', icon: 'file-text', route: '/imports?kind=statement' },
   { name: 'importVouchers', icon: 'upload', route: '/imports?kind=vouchers' },
 ];
@@ -66,10 +67,23 @@ export function PlatformOrdersScreen({ initialStoreId, initialPlatform }) {
   );
   const footer = (
     <>
-      <Button flex={1} variant="secondary" icon="plus" label={t('vouchers.add')} onPress={() => setSheetName('add')} />
+      <Button flex={1} variant="secondary" label={t('vouchers.add')} onPress={() => setSheetName('add')} />
       <Button flex={1} label={t('vouchers.recordPayout')} onPress={() => setSheetName('payout')} />
     </>
   );
+  const noMatchesState = {
+    icon: 'filter',
+    tone: 'neutral',
+    title: t('states.noResults'),
+    message: t('vouchers.noMatchesHint'),
+    action: { label: t('vouchers.clearFilters'), variant: 'secondary', onPress: () => setFilters({ storeId }) },
+  };
+  const noVouchersState = {
+    icon: 'tag',
+    title: t('vouchers.empty'),
+    message: t('vouchers.emptyHint'),
+    action: { label: t('vouchers.deals.title'), variant: 'secondary', onPress: () => router.push(DEALS_ROUTE) },
+  };
   const listHeader = (
     <>
       {receivables.data && !searchText && (
@@ -89,12 +103,10 @@ export function PlatformOrdersScreen({ initialStoreId, initialPlatform }) {
           resource={{ ...vouchers, retry: () => Promise.all([vouchers.retry(), receivables.retry()]) }}
           header={listHeader}
           isSearching={Boolean(searchText)}
-          empty={
-            platform || filter || startDate
-              ? { icon: 'filter', tone: 'neutral', title: t('states.noResults'), message: t('vouchers.noMatchesHint') }
-              : { icon: 'tag', title: t('vouchers.empty'), message: t('vouchers.emptyHint') }
-          }
-          renderItem={(voucher) => <VoucherRow voucher={voucher} onPress={() => setSelectedCode(voucher.id)} />}
+          empty={platform || filter || startDate ? noMatchesState : noVouchersState}
+          renderItem={(voucher) => (
+            <VoucherRow voucher={voucher} showsStore={!storeId} onPress={() => setSelectedCode(voucher.id)} />
+          )}
         />
         {!isTablet && detail}
         {sheetName === 'menu' && (

@@ -20,16 +20,18 @@ export function VoucherFilters({ filters, onChange }) {
 
   return (
     <>
-      <ChipRow
-        options={[{ label: t('common.all') }, ...statusOptions]}
-        value={filters.filter}
-        onChange={(filter) => onChange({ filter })}
-      />
       <ChipRow>
+        <FilterChip
+          title={t('vouchers.status')}
+          anyLabel={t('common.all')}
+          options={statusOptions}
+          value={filters.filter ?? null}
+          onChange={(filter) => onChange({ filter: filter ?? undefined })}
+        />
         <FilterChip
           title={t('vouchers.platform')}
           anyLabel={t('vouchers.allPlatforms')}
-          emptyLabel={t('vouchers.allPlatforms')}
+
           options={listPlatformOptions(t)}
           value={filters.platform ?? null}
           onChange={(platform) => onChange({ platform: platform ?? undefined })}
@@ -42,7 +44,7 @@ export function VoucherFilters({ filters, onChange }) {
             onPress={() => onChange({ startDate: undefined, endDate: undefined })}
           />
         ) : (
-          <Chip icon="calendar" label={t('vouchers.anyDate')} onPress={() => setIsChoosingDates(true)} />
+          <Chip icon="calendar" label={t('common.date')} onPress={() => setIsChoosingDates(true)} />
         )}
         {stores.length > 1 && (
           <FilterChip

@@ -38,7 +38,7 @@ export const scenes = [
     name: 'bookings-match-cancel',
     login: 'manager',
     route: getMatchEditorRoute,
-    prepare: pressButtons('Cancel the match'),
+    prepare: pressButtons('Cancel match'),
   },
   { name: 'bookings-match-slot', login: 'manager', route: '/bookings/edit-match', prepare: pressButtons('Add a slot') },
 ];

@@ -2,7 +2,7 @@ import { queryUnsettledSessions } from '../../domain/queries/core.js';
 import { loginToEmptyChain, pressButtons } from '../scripts/support/sceneSteps.js';
 
 async function openReceivable(page) {
-  await pressButtons('Awaiting payout')(page);
+  await pressButtons('Status', 'Awaiting payout')(page);
   await page
     .getByRole('button')
     .filter({ hasText: /¥.*Awaiting payout/ })
@@ -11,7 +11,7 @@ async function openReceivable(page) {
 }
 
 async function openUnused(page) {
-  await page.getByLabel('Search by code or last four digits').fill('POOL101');
+  await page.getByLabel('Code or last four digits').fill('POOL101');
   await pressButtons(/^POOL101/)(page);
 }
 

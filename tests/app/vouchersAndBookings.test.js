@@ -65,6 +65,7 @@ test('a payout names its amount and clears the receivable', async () => {
   await typeInto('Amount received', '55');
   await pressButton('Review');
   await expectText('¥55.00 from Meituan');
+  await expectText('That is ¥0.71 less than expected.');
   await pressButton('Record');
   await expectText('The platforms owe nothing');
 });
