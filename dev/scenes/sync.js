@@ -1,6 +1,6 @@
 import { pressButton, pressButtonsContaining } from '../scripts/support/sceneSteps.js';
-import { createSampleChain } from '../server/createSampleChain.js';
 import { loadStaffActor } from '../server/createActor.js';
+import { createSampleChain } from '../server/createSampleChain.js';
 
 const CACHE_WARM_UP_MS = 1500;
 
@@ -18,18 +18,18 @@ async function openTableOffline(page) {
 
 /** Stays offline, so nothing reaches the demo chain. */
 function defineOfflineScene(name, ...buttonNames) {
-  async function prepare(page) {
+  async function prepareScene(page) {
     await openTableOffline(page);
     await pressButtonsContaining(...buttonNames)(page);
   }
-  return { name: `sync-${name}`, login: 'manager', route: '/tables', prepare };
+  return { name: `sync-${name}`, login: 'manager', route: '/tables', prepare: prepareScene };
 }
 
 /** A scene in a chain of its own, where `arrange(page, { manager, storeId, tableIds })` may change anything. */
 function defineSampleScene(name, arrange, ...buttonNames) {
   let hall = null;
 
-  async function login({ services, clock }) {
+  async function loginToSampleChain({ services, clock }) {
     clock.setTime(Date.now());
     const { chainId, accounts, storeId, tableIds } = await createSampleChain(services);
     const manager = await loadStaffActor(services, chainId, accounts.manager.id);
@@ -39,11 +39,11 @@ function defineSampleScene(name, arrange, ...buttonNames) {
     return accounts.cashier.email;
   }
 
-  async function prepare(page) {
+  async function prepareScene(page) {
     await arrange(page, hall);
     await pressButtonsContaining(...buttonNames)(page);
   }
-  return { name: `sync-${name}`, login, route: '/tables', prepare };
+  return { name: `sync-${name}`, login: loginToSampleChain, route: '/tables', prepare: prepareScene };
 }
 
 /** Another device takes T3 while this one, offline, opens it and adds goods. */

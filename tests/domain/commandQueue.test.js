@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
+import { createMemoryStorage } from '../../dev/simulation/startApp.js';
 import { DomainError } from '../../domain/errors.js';
 import { createSnapshotCache } from '../../lib/sync/createSnapshotCache.js';
 import { recoverInterruptedCommands, submitMoneyCommand } from '../../lib/sync/submitMoneyCommand.js';
-import { createMemoryStorage, createTestDevice } from '../support/createTestDevice.js';
+import { createTestDevice } from '../support/createTestDevice.js';
 
 const SETTLE_COMMAND = { commandName: 'settleSession', requestId: 'settle', input: { sessionId: 's1', pin: '1234' } };
 

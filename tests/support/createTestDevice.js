@@ -1,19 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createMemoryStorage } from '../../dev/simulation/startApp.js';
 import { createSessionCommands } from '../../lib/sessions/createSessionCommands.js';
 import { createCommandLog } from '../../lib/sync/createCommandLog.js';
 import { createCommandQueue } from '../../lib/sync/createCommandQueue.js';
 import { createServerClock } from '../../lib/sync/createServerClock.js';
-
-/** A section of `createUserStorage`, in memory. */
-export function createMemoryStorage() {
-  const entries = new Map();
-  return {
-    loadAll: async () => Object.fromEntries([...entries].map(([key, json]) => [key, JSON.parse(json)])),
-    has: async (key) => entries.has(key),
-    save: async (key, value) => entries.set(key, JSON.stringify(value)),
-    remove: async (key) => entries.delete(key),
-  };
-}
 
 /** A device's clock beside the true `clock`. Its uptime ignores `shiftClock` and, as on Android, stops during `sleep`. */
 function createDeviceClock(clock, initialErrorMs) {
