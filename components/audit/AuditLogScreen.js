@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAuditText } from '../../hooks/audit/useAuditText';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { sizes } from '../../lib/design/tokens';
 import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useStaff } from '../../providers/StaffContext';
 import { Avatar } from '../ui/Avatar';
@@ -74,7 +75,11 @@ export function AuditLogScreen({ initialUserId = null }) {
   }
 
   return (
-    <Screen scroll={false} header={<ScreenHeader title={t('audit.title')} subtitle={chain.name} />}>
+    <Screen
+      scroll={false}
+      maxWidth={sizes.formWidth}
+      header={<ScreenHeader title={t('audit.title')} subtitle={chain.name} />}
+    >
       <AuditFilters filters={filters} onChange={setFilters} />
       <ResourceList
         resource={usePagedServerQuery('listAuditEntries', filters)}

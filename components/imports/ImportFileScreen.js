@@ -29,7 +29,11 @@ function ImportRow({ importJob }) {
       tone="neutral"
       title={fileName}
       subtitle={joinDetails([formatDateTime(createdAt), t('imports.rowCount', { count: rowCount })])}
-      trailing={status === 'running' && <Badge label={t('imports.unfinished')} tone="warning" />}
+      trailing={
+        status !== 'done' && (
+          <Badge label={t(`imports.statuses.${status}`)} tone={status === 'running' ? 'warning' : 'neutral'} />
+        )
+      }
       onPress={() => router.push(`/imports/${id}`)}
     />
   );
@@ -39,15 +43,15 @@ export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
   const { t, formatError } = useFormat();
   const { store, user } = useStaff();
   const earlierImports = usePagedCollection(queryStartedImports({ userId: user.id, storeId: store.id, kind }));
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [fileError, setFileError] = useState(null);
 
   async function handleChooseFile() {
-    setErrorMessage(null);
+    setFileError(null);
     try {
       const file = await pickImportFile();
       if (file) await onFile(file);
     } catch (error) {
-      setErrorMessage(formatError(error));
+      setFileError(error);
     }
   }
 
@@ -65,7 +69,7 @@ export function ImportFileScreen({ kinds, kind, onKindChange, onFile }) {
           onChange={onKindChange}
         />
       )}
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      {fileError && <Banner tone="danger" message={formatError(fileError)} />}
       <ResourceList
         resource={earlierImports}
         header={

@@ -32,7 +32,7 @@ export function ImportPreviewScreen({ upload, input, preview, onBack, onStarted 
   async function handleConfirm() {
     await startImport(input);
     onStarted();
-    router.push(`/imports/${importId}`);
+    router.push(`/imports/${importId}?confirmed=true`);
   }
 
   const listHeader = (

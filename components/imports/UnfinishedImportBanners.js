@@ -6,7 +6,7 @@ import { useCollection } from '../../hooks/useSubscription';
 import { useStaff } from '../../providers/StaffContext';
 import { Banner } from '../ui/Banner';
 
-/** The user's imports, of any kind and store, that wait for their screen to be opened again. */
+/** The user's imports, of any kind and store, that are neither finished nor stopped. */
 export function UnfinishedImportBanners() {
   const { t, formatCount } = useFormat();
   const { user, can } = useStaff();
@@ -17,7 +17,7 @@ export function UnfinishedImportBanners() {
       tone="warning"
       icon="pause-circle"
       message={t('imports.paused', { fileName, done: formatCount(processedCount), total: formatCount(entryCount) })}
-      actionLabel={t('imports.resume')}
+
       onPress={() => router.push(`/imports/${id}`)}
     />
   ));

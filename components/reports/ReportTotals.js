@@ -19,7 +19,13 @@ export function ReportTotals({ type, figures }) {
     const title = format.t(`reports.figures.${name}`);
     const value = formatFigure(format, name, figures[name]);
     return (
-      <Column key={name} gap="none" accessible aria-label={`${title}, ${value}`}>
+      <Column
+        key={name}
+        gap="none"
+        style={{ flexGrow: 1, justifyContent: 'space-between' }}
+        accessible
+        aria-label={`${title}, ${value}`}
+      >
         <Text variant="meta" color="muted">
           {title}
         </Text>

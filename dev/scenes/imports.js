@@ -1,5 +1,5 @@
 import { queryReceivableVouchers } from '../../domain/queries/vouchers.js';
-import { pressButton } from '../scripts/support/sceneSteps.js';
+import { loginToEmptyChain, pressButton } from '../scripts/support/sceneSteps.js';
 
 const GOODS_TEXT =
   'Name,Category,Price,Member price\nLemon tea,Drinks,9,8\nCue repair,Cues,variable,\nGlove,Cues,10,11';
@@ -28,10 +28,8 @@ async function previewStatement(page, { documents, stores }) {
   );
 }
 
-/** Fresh phone numbers, so that the scene has something to add each time. */
 async function importMembers(page, memberCount) {
-  const firstPhone = 15000000000 + (Date.now() % 100_000) * 1000;
-  const rows = Array.from({ length: memberCount }, (_, index) => `Guest ${index + 1},${firstPhone + index}`);
+  const rows = Array.from({ length: memberCount }, (_, index) => `Guest ${index + 1},${15000000000 + index}`);
   await previewFile(page, 'members.csv', ['Name,Phone', 'Zhao Min,1380', ...rows].join('\n'));
   await pressButton(page, /^Import \d/);
   await pressButton(page, 'Start the import', { exact: true });
@@ -45,6 +43,7 @@ async function interruptImport(page) {
   await page.getByRole('button', { name: 'Carry on', exact: true }).waitFor();
 }
 
+const members = { login: loginToEmptyChain, route: '/imports?kind=members' };
 const goods = { login: 'manager', route: '/imports?kind=goods' };
 
 export const scenes = [
@@ -69,8 +68,7 @@ export const scenes = [
   { name: 'imports-statement', login: 'manager', route: '/imports?kind=statement', prepare: previewStatement },
   {
     name: 'imports-done',
-    login: 'manager',
-    route: '/imports?kind=members',
+    ...members,
     async prepare(page) {
       await importMembers(page, 2);
       await page.getByText('The import has finished.').waitFor();
@@ -78,21 +76,24 @@ export const scenes = [
   },
   {
     name: 'imports-progress-error',
-    login: 'manager',
-    route: '/imports?kind=members',
+    ...members,
     prepare: interruptImport,
   },
   {
     name: 'imports-unfinished',
-    ...goods,
+    ...members,
     async prepare(page) {
-      await pressButton(page, 'Members', { exact: true });
       await interruptImport(page);
       await pressButton(page, 'Back');
-      await page
-        .getByText(/is paused at/)
-        .last()
-        .waitFor();
+      await page.getByText(/is paused at/).waitFor();
+    },
+  },
+  {
+    name: 'imports-stop',
+    ...members,
+    async prepare(page) {
+      await interruptImport(page);
+      await pressButton(page, 'Stop');
     },
   },
 ];

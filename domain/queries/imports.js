@@ -5,7 +5,7 @@ export function queryStartedImports({ userId, storeId, kind }) {
       ['userId', '==', userId],
       ['storeId', '==', storeId],
       ['kind', '==', kind],
-      ['status', 'in', ['running', 'done']],
+      ['status', 'in', ['running', 'done', 'stopped']],
     ],
     orderBy: [['createdAt', 'desc']],
   };

@@ -7,15 +7,17 @@ import { invalidateServerQueries } from '../../state/serverQueries';
 import { useIsOnline } from '../useIsOnline';
 
 /**
- * Imports batch after batch while the import is running, the screen is open and the device is online. Returns the
- * `error` that stopped it, if any, and `resume`.
+ * Imports batch after batch while the import is running and not paused, the screen is open and the device is online.
+ * A failure pauses it and sets `error`.
  */
-export function useImportRunner({ id: importId, storeId, status }) {
+export function useImportRunner({ id: importId, storeId, status }, { startsPaused }) {
   const { api, reduxStore } = useRuntime();
   const { generateId } = useServices();
   const isOnline = useIsOnline();
   const [error, setError] = useState(null);
-  const shouldRun = status === 'running' && isOnline && !error;
+  const [isPausedByUser, setIsPausedByUser] = useState(startsPaused);
+  const isPaused = isPausedByUser || error !== null;
+  const shouldRun = status === 'running' && isOnline && !isPaused;
 
   useEffect(() => {
     if (!shouldRun) return undefined;
@@ -34,5 +36,10 @@ export function useImportRunner({ id: importId, storeId, status }) {
     };
   }, [shouldRun, api, reduxStore, generateId, storeId, importId]);
 
-  return { error, resume: () => setError(null) };
+  function resumeImport() {
+    setError(null);
+    setIsPausedByUser(false);
+  }
+
+  return { error, isPaused, pauseImport: () => setIsPausedByUser(true), resumeImport };
 }

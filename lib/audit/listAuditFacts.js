@@ -27,6 +27,8 @@ const FIELD_FORMATS = {
   permissions: 'permissions',
   decision: 'decision',
   date: 'date',
+  startDate: 'date',
+  endDate: 'date',
   month: 'month',
   reason: 'text',
   note: 'text',

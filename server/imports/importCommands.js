@@ -71,6 +71,7 @@ async function handleStartImport(context, { importId, columns, platform }) {
   documents.update(`imports/${importId}`, {
     status: 'running',
     platform,
+    batchCount: batches.length,
     entryCount: entries.length,
     processedCount: 0,
     nextBatchIndex: 0,
@@ -85,7 +86,7 @@ async function handleImportNextBatch(context, { importId }) {
   const importJob = await loadImportJob(context, importId);
   const { kind, status, platform, fileName, nextBatchIndex } = importJob;
   if (status === 'uploaded') throw new DomainError('IMPORT_NOT_STARTED', `import ${importId} has status ${status}`);
-  if (status === 'done') return { isDone: true };
+  if (status !== 'running') return { isDone: true };
 
   const batchPath = getBatchPath(importId, nextBatchIndex);
   const entries = decodeItems((await documents.getRequired(batchPath)).content);
@@ -107,6 +108,18 @@ async function handleImportNextBatch(context, { importId }) {
   return { isDone };
 }
 
+/** Discards the batches that are not imported yet. The imported ones stay. */
+async function handleStopImport(context, { importId }) {
+  const { documents } = context;
+  const { status, fileName, nextBatchIndex, batchCount } = await loadImportJob(context, importId);
+  if (status !== 'running') return;
+  for (let batchIndex = nextBatchIndex; batchIndex < batchCount; batchIndex += 1) {
+    documents.delete(getBatchPath(importId, batchIndex));
+  }
+  documents.update(`imports/${importId}`, { status: 'stopped' });
+  context.auditDetails.fileName = fileName;
+}
+
 export const uploadImport = {
   access: IMPORT_ACCESS,
   schema: uploadImportSchema,
@@ -117,3 +130,4 @@ export const uploadImport = {
 };
 export const startImport = { access: IMPORT_ACCESS, schema: importSettingsSchema, handler: handleStartImport };
 export const importNextBatch = { access: IMPORT_ACCESS, schema: storeImportSchema, handler: handleImportNextBatch };
+export const stopImport = { access: IMPORT_ACCESS, schema: storeImportSchema, handler: handleStopImport };

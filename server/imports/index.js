@@ -1,5 +1,5 @@
-import { importNextBatch, startImport, uploadImport } from './importCommands.js';
+import { importNextBatch, startImport, stopImport, uploadImport } from './importCommands.js';
 import { listImportIssues, previewImport } from './importQueries.js';
 
-export const commands = { uploadImport, startImport, importNextBatch };
+export const commands = { uploadImport, startImport, importNextBatch, stopImport };
 export const queries = { previewImport, listImportIssues };

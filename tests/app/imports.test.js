@@ -62,10 +62,11 @@ test('a file over the limit is refused before it is sent', async () => {
   await expectText(/This file is over 5 MB/);
 });
 
-test('an unfinished import is offered on Me and carries on when it is opened', async () => {
+test('an unfinished import is offered on Me and can be carried on', async () => {
   const chain = await createTestChain();
   await chain.manager.execute('startImport', await uploadFile(chain, 'members', buildMembersCsv(3)));
   await renderApp({ chain, actor: chain.manager, route: '/me' });
   await pressButton(/^Importing members\.csv is paused at 0 of 3 rows/);
+  await pressButton('Carry on');
   await expectText('No row had a problem');
 });

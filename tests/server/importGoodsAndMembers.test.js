@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { IMPORT_BATCH_SIZE } from '../../domain/imports/importKinds.js';
 import { assertRefused, getDailySummary, getStockQty } from '../support/billFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
 import {
@@ -180,4 +181,14 @@ test("another store's manager cannot read an import", async () => {
     chain.otherManager.query('listImportIssues', { ...input, storeId: chain.otherStoreId }),
     'NOT_FOUND',
   );
+});
+
+test('a stopped import keeps its imported batch and discards the rest', async () => {
+  const chain = await createTestChain();
+  const input = await uploadFile(chain, 'members', buildMembersCsv(IMPORT_BATCH_SIZE + 1));
+  for (const commandName of ['startImport', 'importNextBatch', 'stopImport', 'importNextBatch']) {
+    await chain.manager.execute(commandName, input);
+  }
+  assert.equal((await chain.documents.list({ path: 'members' })).length, IMPORT_BATCH_SIZE);
+  assert.deepEqual(await chain.documents.list({ path: `imports/${input.importId}/importBatches` }), []);
 });

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
-import { ImportProgressScreen } from '../../../components/imports/ImportProgressScreen';
+import { ImportJobScreen } from '../../../components/imports/ImportJobScreen';
 import { IMPORT_ACCESS } from '../../../domain/imports/importKinds.js';
 
-export default function ImportProgressRoute() {
-  const { importId } = useLocalSearchParams();
+export default function ImportJobRoute() {
+  const { importId, confirmed } = useLocalSearchParams();
   return (
     <AccessGuard access={IMPORT_ACCESS}>
-      <ImportProgressScreen importId={importId} />
+      <ImportJobScreen importId={importId} isJustConfirmed={confirmed === 'true'} />
     </AccessGuard>
   );
 }
