@@ -52,7 +52,7 @@ export function OrderBill({ session, totals, goods, onAddGoods }) {
       {session.reversal && <Banner tone="warning" message={formatMessage('checkout.reverse.note', session.reversal)} />}
       {session.pendingReduction && <Banner icon="clock" message={t('order.awaitingApproval')} />}
       <OrderLines session={session} totals={totals} goods={goods} onAddGoods={onAddGoods} />
-      {lineCount === 0 && goods.length > 0 && <NoLines />}
+      {lineCount === 0 && !session.package && goods.length > 0 && <NoLines />}
     </ScrollView>
   );
 }

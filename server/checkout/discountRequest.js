@@ -2,6 +2,7 @@ import { addReduction, approveReductions, sumReductions } from '../../domain/che
 import { scaleAmount } from '../../domain/money.js';
 import { getLine } from '../../domain/sessions/sessionLines.js';
 import { createRequest } from '../approvals/createRequest.js';
+import { markRequestWithdrawn } from '../approvals/markRequestWithdrawn.js';
 import { loadEditableSession } from '../sessions/loadEditableSession.js';
 import { saveSession } from '../sessions/saveSession.js';
 import { loadSession } from './loadSession.js';
@@ -35,13 +36,9 @@ export function requestReduction(context, session, { reduction, totals }) {
 }
 
 /** Takes the session's request, if it has one, off the reviewers' list. Returns the session without it. */
-export function withdrawPendingReduction({ documents, now }, session) {
+export function withdrawPendingReduction(context, session) {
   if (!session.pendingReduction) return session;
-  documents.update(`requests/${session.pendingReduction.requestId}`, {
-    status: 'rejected',
-    isWithdrawn: true,
-    reviewedAt: now,
-  });
+  markRequestWithdrawn(context, session.pendingReduction.requestId);
   return { ...session, pendingReduction: null };
 }
 
