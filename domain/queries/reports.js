@@ -3,7 +3,7 @@ import { REPORT_FLAGS } from '../ledger/reportFlags.js';
 // Firestore counts each filter once per value of an `in` filter, and allows 100 filters and sort orders in all.
 export const MAX_STORES_PER_QUERY = 15;
 
-function buildDatedSpec(path, { storeIds, searchTerm, startDate, endDate }, flagFilters = []) {
+function buildDatedSpec(path, { storeIds = [], searchTerm, startDate, endDate }, flagFilters = []) {
   return {
     path,
     where: [

@@ -49,7 +49,7 @@ async function scanRecentBills({ documents, store, today }, weekCount) {
   const soldQtyByGoodsId = new Map();
   const salesStartDate = addDays(today, -SALES_WINDOW_DAYS);
   const spec = queryReportEntries({
-    storeId: store.id,
+    storeIds: [store.id],
     isSale: true,
     startDate: addDays(today, -7 * weekCount),
     endDate: addDays(today, -1),

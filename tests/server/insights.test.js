@@ -45,6 +45,20 @@ test('four weeks of sales give a forecast and a reorder of the goods that sold',
   );
 });
 
+test("another store's sales raise no reorder", async () => {
+  const chain = await createTestChain();
+  const { goodsId } = await sellAtCounter(chain, { name: 'Peanuts', price: '8', tracksStock: true });
+  chain.clock.advance(27 * DAY_MS);
+  const otherStore = { ...chain, storeId: chain.otherStoreId, cashier: chain.otherManager };
+  await sellAtCounter(otherStore, { goodsId, qty: 14 });
+  chain.clock.advance(DAY_MS);
+  await regenerateInsights(chain);
+  assert.deepEqual(
+    (await listInsights(chain, 'suggestion')).map(({ topic }) => topic),
+    ['forecast'],
+  );
+});
+
 test('regenerating replaces the unapplied insights', async () => {
   const chain = await createTestChain();
   await regenerateInsights(chain);
