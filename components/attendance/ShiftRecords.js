@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { isMissingPunch, sumShiftMinutes } from '../../domain/attendance/shifts.js';
 import { useMonthShifts } from '../../hooks/attendance/useMonthShifts';
 import { useFormat } from '../../hooks/useFormat';
-import { mapResource } from '../../lib/resourceState';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getResourceState, mapResource } from '../../lib/resourceState';
 import { Chip } from '../ui/Chip';
 import { Grid } from '../ui/Grid';
 import { ResourceList } from '../ui/ResourceList';
@@ -17,6 +18,8 @@ export function ShiftRecords({ userId, storeId, month, leaveDates, header, onCha
   const resource = useMonthShifts({ userId, storeId, month });
   const [selectedDate, setSelectedDate] = useState(null);
   const shifts = resource.data ?? [];
+  // A calendar without dots would read as a month without work.
+  const isAvailable = ['loading', 'ready'].includes(getResourceState(resource, useIsOnline()));
   const missedCount = shifts.filter(isMissingPunch).length;
   const isLeaveSelected = Boolean(leaveDates?.includes(selectedDate));
 
@@ -31,9 +34,8 @@ export function ShiftRecords({ userId, storeId, month, leaveDates, header, onCha
     onChangeMonth(nextMonth);
   }
 
-  const listHeader = (
+  const overview = (
     <>
-      {header}
       <ShiftCalendar
         month={month}
         shifts={shifts}
@@ -60,7 +62,12 @@ export function ShiftRecords({ userId, storeId, month, leaveDates, header, onCha
   return (
     <ResourceList
       resource={mapResource(resource, (data) => data.filter(({ date }) => !selectedDate || date === selectedDate))}
-      header={listHeader}
+      header={
+        <>
+          {header}
+          {isAvailable && overview}
+        </>
+      }
       empty={
         isLeaveSelected
           ? { icon: 'sun', tone: 'held', title: t('attendance.onLeave') }

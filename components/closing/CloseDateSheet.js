@@ -24,6 +24,7 @@ export function CloseDateSheet({ status, date, onSelect, onClose }) {
     <Sheet title={t('closing.chooseDay')} subtitle={t('closing.chooseDayHint')} onClose={onClose}>
       <Calendar
         current={date}
+        hideExtraDays
         minDate={getArchiveCutoffDate(today)}
         maxDate={today}
         markedDates={{ ...markedDates, [date]: { ...markedDates[date], selected: true, dotColor: onAccent } }}

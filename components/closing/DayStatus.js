@@ -26,7 +26,7 @@ export function DayStatus({ day }) {
   return (
     <>
       <Card isSubtle gap="xxs" style={{ padding: spacing.md }}>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap>
           <Text variant="section">{formatDate(date, 'full')}</Text>
           <Badge label={t(`closing.status.${status}`)} {...STATUS_BADGES[status]} />
         </Row>

@@ -13,7 +13,7 @@ export function PayTotalCard({ title, amounts, finalisedAt }) {
   const { t, formatMoney, formatInstantDate } = useFormat();
   return (
     <Card isSubtle style={{ padding: spacing.md }}>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="label" color="muted">
           {title}
         </Text>

@@ -7,9 +7,7 @@ import { useToday } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { mapResource } from '../../lib/resourceState';
 import { useStaff } from '../../providers/StaffContext';
-import { EmptyState } from '../ui/EmptyState';
 import { ResourceList } from '../ui/ResourceList';
-import { ResourceView } from '../ui/ResourceView';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SplitView } from '../ui/SplitView';
@@ -20,28 +18,23 @@ import { PayrollSummary } from './PayrollSummary';
 import { PayrollTable } from './PayrollTable';
 import { StaffPayslipScreen } from './StaffPayslipScreen';
 
-/** The lines of the resource `payroll` below `header`: a sortable table on a wide screen, and a list on a phone. */
+/** The lines of the resource `payroll` below `header`: one sortable table on a wide screen, and rows on a phone. */
 function PayrollLines({ payroll, header, onPressLine }) {
   const { t } = useTranslation();
-  const empty = { icon: 'users', title: t('payroll.noLines'), message: t('payroll.noLinesHint') };
-  if (useLayout().isTablet) {
-    return (
-      <>
-        {header}
-        <ResourceView resource={payroll}>
-          {({ lines }) =>
-            lines.length > 0 ? <PayrollTable lines={lines} onPressLine={onPressLine} /> : <EmptyState {...empty} />
-          }
-        </ResourceView>
-      </>
-    );
-  }
+  const showsTable = useLayout().isTablet && payroll.data?.lines.length > 0;
   return (
     <ResourceList
-      resource={mapResource(payroll, ({ lines }) => lines)}
+      resource={mapResource(payroll, ({ lines }) => (showsTable ? [{ id: 'table', lines }] : lines))}
       header={header}
-      empty={empty}
-      renderItem={(line) => <PayrollLineRow line={line} onPress={() => onPressLine(line)} />}
+      hasCardItems={showsTable}
+      empty={{ icon: 'users', title: t('payroll.noLines'), message: t('payroll.noLinesHint') }}
+      renderItem={(item) =>
+        showsTable ? (
+          <PayrollTable lines={item.lines} onPressLine={onPressLine} />
+        ) : (
+          <PayrollLineRow line={item} onPress={() => onPressLine(item)} />
+        )
+      }
     />
   );
 }
@@ -49,7 +42,7 @@ function PayrollLines({ payroll, header, onPressLine }) {
 export function PayrollScreen() {
   const { t } = useTranslation();
   const { chain } = useStaff();
-  const { isTablet, isDesktop } = useLayout();
+  const { isDesktop } = useLayout();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
   const [selectedUserId, setSelectedUserId] = useState(null);
@@ -77,10 +70,9 @@ export function PayrollScreen() {
   return (
     <SplitView detail={detail}>
       <Screen
-        scroll={isTablet}
+        scroll={false}
         header={<ScreenHeader title={t('payroll.title')} subtitle={chain.name} />}
         footer={isFinalisable && <FinaliseButton month={month} payroll={payroll} />}
-        onRefresh={payroll.retry}
       >
         <PayrollLines payroll={payroll} header={listHeader} onPressLine={handlePressLine} />
       </Screen>

@@ -156,8 +156,8 @@ export function Payslip({ line, finalisedAt, onRemoveDeduction }) {
   return (
     <>
       <PayTotalCard title={t('payroll.totalPay')} amounts={line} finalisedAt={finalisedAt} />
-      <CommissionSection line={line} />
       <BaseSection line={line} />
+      <CommissionSection line={line} />
       <DeductionSection items={line.deductionItems} onRemove={onRemoveDeduction} />
       <AdjustmentSection adjustments={line.adjustments} />
     </>

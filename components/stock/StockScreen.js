@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_LINE_COUNT } from '../../domain/stock/schemas.js';
 import { STOCK_FILTER, useStockRows } from '../../hooks/stock/useStockRows';
 import { useStoreStock } from '../../hooks/stock/useStoreStock';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLayout } from '../../hooks/useLayout';
 import { mapResource } from '../../lib/resourceState';
 import { openGoodsEditor } from '../../lib/stock/stockRoutes';
@@ -68,6 +69,7 @@ function getEmptyState({ t, hasGoods, filter, canManage }) {
 export function StockScreen() {
   const { t } = useTranslation();
   const canManage = useStaff().can('stock.manage');
+  const isOnline = useIsOnline();
   const { isTablet } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(STOCK_FILTER.all);
@@ -95,7 +97,7 @@ export function StockScreen() {
         )}
         <ResourceList
           resource={mapResource(resource, () => rows)}
-          header={canManage && hasGoods && !isSearching && <ManagerActions lowGoods={lowGoods} />}
+          header={canManage && isOnline && hasGoods && !isSearching && <ManagerActions lowGoods={lowGoods} />}
           isSearching={isSearching}
           empty={getEmptyState({ t, hasGoods, filter, canManage })}
           renderItem={(row) => (

@@ -1,7 +1,7 @@
 import { createTestChain } from '../support/app/createTestChain';
 import { expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
-import { recordPunchAt } from '../support/attendanceFixtures';
+import { recordPunchAt, recordShift } from '../support/attendanceFixtures';
 import { setHallTime } from '../support/hallTime';
 import { saveBasePay, settleCoachedTable } from '../support/payrollFixtures';
 
@@ -47,6 +47,16 @@ test('the owner resolves an unpaired punch and finalises the month', async () =>
   await expectText('Finalise ¥4,000.00?');
   await pressButton('Finalise');
   await expectText('Finalised 2 Feb');
+});
+
+test('finalising warns of someone who worked without base pay', async () => {
+  const chain = await createTestChain();
+  await recordShift(chain, '2027-01-08 14:00', '2027-01-08 18:00');
+  await setHallTime(chain, '2027-02-02 12:00');
+  await renderAsOwner(chain, '/payroll');
+  await pressButton('Previous month');
+  await pressButton('Finalise January 2027');
+  await expectText(/^Lin Feng worked but has no base pay/);
 });
 
 test('a manager who opens the payroll link sees no pay', async () => {

@@ -74,6 +74,20 @@ test('a transfer of too much is explained, and sent once corrected', async () =>
   ]);
 });
 
+test("the owner's own transfer opens for approval at once", async () => {
+  const chain = await createTestChain();
+  const goodsId = await createGoods(chain, { qty: 10 });
+  await renderApp({ chain, actor: chain.owner, route: `/transfers/new?goodsId=${goodsId}` });
+  await pressButton(/^Riverside/);
+  await pressButton('To');
+  await pressButton('Old Town · Sales floor');
+  await typeInto('Quantity, Peanuts', '4');
+  await pressButton('Ask for approval');
+  await pressButton('Approve');
+  await expectText('Approved by Zhou Wei');
+  expect(await getStockQty(chain, goodsId)).toBe(6);
+});
+
 test('a count shows its variance before it is saved', async () => {
   const { chain, peanutsId } = await openStock();
   await pressButton('Count');

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { decideRequest, withdrawRequest } from '../support/approvalFixtures.js';
 import { requestLeaveDates } from '../support/attendanceFixtures.js';
 import { createTestChain } from '../support/createTestChain.js';
+import { openSale } from '../support/saleFixtures.js';
+import { changeSession } from '../support/sessionFixtures.js';
 
 function requestLeave(chain, actor) {
   return requestLeaveDates(chain, '2027-01-20', '2027-01-20', { actor });
@@ -85,4 +87,12 @@ test("nobody withdraws another user's request", async () => {
   await assert.rejects(withdrawRequest(chain, await requestLeave(chain), chain.manager), {
     reason: 'PERMISSION_DENIED',
   });
+});
+
+test('a withdrawn discount no longer waits on its bill', async () => {
+  const chain = await createTestChain();
+  const { sessionId } = await openSale(chain, '100.00');
+  const request = await changeSession(chain, sessionId, 'applyDiscount', { amount: '50', reason: 'Regular' });
+  await withdrawRequest(chain, request, chain.cashier);
+  assert.equal((await chain.documents.get(`sessions/${sessionId}`)).pendingReduction, null);
 });
