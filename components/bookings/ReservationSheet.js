@@ -44,7 +44,7 @@ export function ReservationSheet({ reservation, onClose }) {
         <ListRow
           icon="clock"
           title={formatBookingPeriod(format, reservation)}
-          subtitle={t('members.tableBill', { label: tableLabel })}
+          subtitle={t('bookings.tableName', { label: tableLabel })}
         />
         {phone && (
           <ListRow

@@ -21,14 +21,16 @@ import { NewMemberSheet } from './NewMemberSheet';
 
 const ORDERS = ['lastVisit', 'newest'];
 
+function openMemberImport() {
+  router.push('/imports?kind=members');
+}
+
 function MembersHeader() {
   const { t } = useTranslation();
   const { can, chain } = useStaff();
   return (
     <TabHeader title={t('tabs.members')} eyebrow={chain.name}>
-      {can('member.adjust') && (
-        <IconButton icon="upload" label={t('members.import')} onPress={() => router.push('/imports?kind=members')} />
-      )}
+      {can('member.adjust') && <IconButton icon="upload" label={t('members.import')} onPress={openMemberImport} />}
       {can(PROMOTIONS_ACCESS) && (
         <IconButton icon="gift" label={t('promotions.title')} onPress={() => router.push('/promotions')} />
       )}
@@ -79,7 +81,16 @@ export function MembersScreen() {
         <ResourceList
           resource={members}
           isSearching={isSearching}
-          empty={{ icon: 'users', title: t('members.empty'), message: t('members.emptyHint') }}
+          empty={{
+            icon: 'users',
+            title: t('members.empty'),
+            message: t('members.emptyHint'),
+            action: can('member.adjust') && {
+              label: t('members.import'),
+              variant: 'secondary',
+              onPress: openMemberImport,
+            },
+          }}
           renderItem={(member) => (
             <MemberRow
               member={member}

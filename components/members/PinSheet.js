@@ -13,8 +13,14 @@ export function PinSheet({ onSubmit, onClose }) {
     schema: enterPinSchema,
     initialValues: { pin: '' },
     async onSubmit({ pin }) {
-      await onSubmit(pin);
-      onClose();
+      try {
+        await onSubmit(pin);
+        onClose();
+      } catch (error) {
+        // Sending the same masked digits again would use up another attempt.
+        if (error.reason === 'WRONG_PIN') form.setFieldValue('pin', '', false);
+        throw error;
+      }
     },
   });
   return (

@@ -1,5 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
-import { formatBillName, formatEventOrigin } from '../../lib/members/history';
+import { getBillTitle } from '../../lib/checkout/billLabels';
+import { formatEventOrigin } from '../../lib/members/history';
 import { useRuntime } from '../../providers/AccountProvider';
 import { ListRow } from '../ui/ListRow';
 
@@ -7,7 +8,7 @@ export function VisitRow({ visit, stores, onPress }) {
   const format = useFormat();
   const { t, formatMoney } = format;
   const { getNow } = useRuntime();
-  const bill = formatBillName(format, visit);
+  const bill = getBillTitle(t, visit);
   const methodNames = visit.methods.map((method) => t(`paymentMethods.${method}`));
   return (
     <ListRow

@@ -40,7 +40,7 @@ export function OwnBookingList({ bookings, reservations }) {
       startAt,
       endAt,
       icon: 'grid',
-      title: t('members.tableBill', { label: tableLabel }),
+      title: t('bookings.tableName', { label: tableLabel }),
       isCancellable: true,
       cancel: () => cancelOwnReservation({ chainId, reservationId: id }),
     })),

@@ -1,5 +1,6 @@
 import { isPositiveAmount } from '../../domain/money.js';
 import { DAY_MS } from '../../domain/time.js';
+import { getBillTitle } from '../checkout/billLabels';
 import { joinDetails } from '../i18n/joinDetails';
 
 const LIST_ICONS = { cardChanges: 'credit-card', visits: 'map-pin', coupons: 'tag' };
@@ -14,10 +15,6 @@ export function getHistoryEmptyState(t, listName) {
   };
 }
 
-export function formatBillName({ t }, { tableLabel }) {
-  return tableLabel ? t('members.tableBill', { label: tableLabel }) : t('members.counterSale');
-}
-
 /** When and where a visit or card change happened, on that store's clock. An old one shows its year instead of its time. */
 export function formatEventOrigin(format, { at, storeId }, { stores, now }) {
   const { name, timezone } = stores.find(({ id }) => id === storeId);
@@ -28,12 +25,12 @@ export function formatEventOrigin(format, { at, storeId }, { stores, now }) {
 
 export function formatCardChangeTitle(format, cardChange) {
   const { type, bonusAmount, sessionId } = cardChange;
-  if (type === 'spend') return formatBillName(format, cardChange);
+  if (type === 'spend') return getBillTitle(format.t, cardChange);
   if (type === 'topup' && isPositiveAmount(bonusAmount)) {
     return format.formatMessage('members.changes.topupWithBonus', { bonusAmount });
   }
   if (type === 'refund' && sessionId) {
-    return format.t('members.changes.billRefund', { bill: formatBillName(format, cardChange) });
+    return format.t('members.changes.billRefund', { bill: getBillTitle(format.t, cardChange) });
   }
   return format.t(`members.changes.${type}`);
 }

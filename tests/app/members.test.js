@@ -4,6 +4,7 @@ import { createTestChain } from '../support/app/createTestChain';
 import { expectNoText, expectText, pressButton, typeInto } from '../support/app/interactions';
 import { renderApp } from '../support/app/renderApp';
 import { createMember, topUpMember } from '../support/memberFixtures.js';
+import { addGoods, changeSession, openRetailSession } from '../support/sessionFixtures.js';
 
 const OFFER = { amount: '500', bonusAmount: '100' };
 
@@ -92,6 +93,21 @@ test('a cash exchange names its amount and forfeits bonus', async () => {
   await typeInto('Cash to pay out', '250');
   await pressButton('Pay out ¥250.00');
   await expectText('¥250.00 paid in · ¥50.00 bonus');
+});
+
+test('a wrong PIN is cleared, so that it is not sent twice', async () => {
+  const chain = await createTestChain();
+  const memberId = await createMember(chain, { balance: '50', pin: '4321' });
+  const sessionId = await openRetailSession(chain);
+  await changeSession(chain, sessionId, 'setSessionMember', { memberId });
+  await addGoods(chain, sessionId);
+  await renderApp({ chain, actor: chain.cashier, route: `/settle/${sessionId}` });
+  await expectText('Balance ¥50.00');
+  await pressButton('Card');
+  await typeInto('Card PIN', '1111');
+  await pressButton('Confirm');
+  await expectText('Wrong PIN. Tries left: 4.');
+  expect(screen.getByLabelText('Card PIN')).toHaveDisplayValue('');
 });
 
 test('a cashier is offered no exchange and no coupon', async () => {

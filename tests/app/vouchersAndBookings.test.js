@@ -89,6 +89,14 @@ test('an overlapping reservation is explained beside the table', async () => {
   await expectText('T1 is reserved from 8 Jan 15:30 to 8 Jan 17:30.');
 });
 
+test('a new reservation leads to the list of its day', async () => {
+  await openRoute('/bookings/reserve?date=2027-01-12', null, 'cashier');
+  await typeInto("Guest's name", 'Ms Wu');
+  await pressButton('Reserve');
+  await expectText('Tuesday 12 January');
+  await expectText('Ms Wu');
+});
+
 test('a new match appears with its places', async () => {
   await openRoute('/bookings');
   await pressButton('Matches', 'radio');
