@@ -6,7 +6,8 @@ import { useFormat } from '../useFormat';
 export function useHallFormat() {
   const format = useFormat();
   const { stores } = useMembership();
-  const getStore = (storeId) => stores.find(({ id }) => id === storeId);
+  // The membership may be a cached one that predates the store.
+  const getStore = (storeId) => stores.find(({ id }) => id === storeId) ?? {};
   return {
     getStoreName: (storeId) => getStore(storeId).name,
     formatPeriod: (period, storeId) => formatBookingPeriod(format, period, getStore(storeId).timezone),

@@ -17,7 +17,8 @@ export function getHistoryEmptyState(t, listName) {
 
 /** When and where a visit or card change happened, on that store's clock. An old one shows its year instead of its time. */
 export function formatEventOrigin(format, { at, storeId }, { stores, now }) {
-  const { name, timezone } = stores.find(({ id }) => id === storeId);
+  // A member's cached `stores` may predate the store.
+  const { name, timezone } = stores.find(({ id }) => id === storeId) ?? {};
   const isRecent = now - at < RECENT_EVENT_MS;
   const time = isRecent ? format.formatDateTime(at, timezone) : format.formatInstantDate(at, 'long', timezone);
   return joinDetails([time, name]);
