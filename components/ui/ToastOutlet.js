@@ -5,31 +5,31 @@ import { useColors } from '../../providers/ThemeProvider';
 import { useCurrentToast } from '../../providers/ToastProvider';
 import { Banner } from './Banner';
 
-// The toast starts below the header, so that the back button stays in view.
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const LAYER_STYLE = {
   position: 'absolute',
-  left: spacing.md,
-  right: spacing.md,
+  left: spacing.xs,
+  right: spacing.xs,
   alignItems: 'center',
   pointerEvents: 'none',
 };
 const TOAST_STYLE = {
   width: '100%',
+  minHeight: sizes.row,
+  justifyContent: 'center',
   maxWidth: sizes.sheetWidth,
   borderWidth: sizes.border,
   borderRadius: radius.control,
 };
 
-/** Shows the current toast. The root has one, and so has each sheet, which would otherwise cover it. */
+/** Shows the current toast over the header, whose buttons still work. The root has one, and so has each sheet, which would otherwise cover it. */
 export function ToastOutlet() {
   const toast = useCurrentToast();
   const { top } = useSafeAreaInsets();
   const { tones } = useColors();
   if (!toast) return null;
   return (
-    <View style={[LAYER_STYLE, { top: top + HEADER_HEIGHT }]}>
-      <View style={[TOAST_STYLE, { borderColor: tones[toast.tone].border }]}>
+    <View style={[LAYER_STYLE, { top: top + spacing.xxs }]}>
+      <View style={[TOAST_STYLE, { borderColor: tones[toast.tone].border, backgroundColor: tones[toast.tone].fill }]}>
         <Banner tone={toast.tone} message={toast.message} />
       </View>
     </View>

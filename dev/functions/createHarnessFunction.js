@@ -8,7 +8,7 @@ export function createHarnessFunction(services) {
   const actions = {
     ping: () => ({}),
     createChain: (options) => createSampleChain(services, options),
-    setClockOffset: ({ chainId, offsetMs }) => services.clock.setOffset(chainId, offsetMs).then(() => ({})),
+    setClock: ({ chainId, ...setting }) => services.clock.saveSetting(chainId, setting),
     execute: async ({ chainId, userId, name, input }) =>
       (await loadStaffActor(services, chainId, userId)).execute(name, input),
     query: async ({ chainId, userId, name, input }) =>

@@ -1,10 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../server/createFunctions.js';
 import { createDevServices } from '../server/createDevServices.js';
+import { createChainClock } from './createChainClock.js';
 import { createHarnessFunction } from './createHarnessFunction.js';
-import { createOffsetClock } from './createOffsetClock.js';
 
 const devServices = createDevServices(initializeApp());
-const services = { ...devServices, clock: createOffsetClock() };
+const services = { ...devServices, clock: createChainClock() };
 
 export const baize = { ...createFunctions(services), harness: createHarnessFunction(services) };

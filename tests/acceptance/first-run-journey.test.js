@@ -55,7 +55,7 @@ test(
     await createChainByCode(createUniqueEmail());
     const { chainId } = (await services.auth.currentUser.getIdTokenResult()).claims;
     // Mid-afternoon, so that the business date cannot change during the test.
-    await callHarness('setClockOffset', { chainId, offsetMs: TEST_START_TIME - Date.now() });
+    await callHarness('setClock', { chainId, timestampMs: TEST_START_TIME, setAt: Date.now() });
     await createStoreWithTablesAndGoods();
     await sellTableAndColaForCash();
 
