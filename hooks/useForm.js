@@ -24,7 +24,7 @@ export function useForm({
     return issues.reduceRight((errors, issue) => setIn(errors, issue.field || 'form', formatError(issue)), {});
   }
 
-  async function handleSubmit(values, { setErrors, setStatus, resetForm }) {
+  async function handleSubmit(values, { setErrors, setFieldValue, setStatus, resetForm }) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setStatus(null);
@@ -34,6 +34,8 @@ export function useForm({
     } catch (thrownError) {
       const error = toDomainError(thrownError);
       if (error.reason === 'UNEXPECTED') console.error(thrownError);
+      // Sending the same masked digits again would use up another attempt.
+      if (error.reason === 'WRONG_PIN') setFieldValue('pin', '', false);
       const issues = error.values.issues ?? [{ reason: error.reason, values: error.values, field: error.values.field }];
       const fieldIssues = issues.filter(({ field }) => field?.split('.')[0] in values);
       if (fieldIssues.length > 0) setErrors(toFieldErrors(fieldIssues));

@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useReducer } from 'react';
 import { getStoreDate } from '../domain/time.js';
 import { useRuntime } from '../providers/AccountProvider';
 import { useStaff } from '../providers/StaffContext';
@@ -21,8 +21,11 @@ function subscribeToTicks(listener) {
 /** Evaluates `getValue(serverNow)` each second and renders again only when its primitive result changes. */
 export function useClockValue(getValue) {
   const { getNow } = useRuntime();
-  const getSnapshot = useCallback(() => getValue(Math.floor(getNow() / TICK_MS) * TICK_MS), [getValue, getNow]);
-  return useSyncExternalStore(subscribeToTicks, getSnapshot);
+  const [, renderAgain] = useReducer((renderCount) => renderCount + 1, 0);
+  const readValue = () => getValue(Math.floor(getNow() / TICK_MS) * TICK_MS);
+  const value = readValue();
+  useEffect(() => subscribeToTicks(() => readValue() !== value && renderAgain()));
+  return value;
 }
 
 /** Server time, rounded down to `resolutionMs`. */

@@ -13,14 +13,8 @@ export function PinSheet({ onSubmit, onClose }) {
     schema: enterPinSchema,
     initialValues: { pin: '' },
     async onSubmit({ pin }) {
-      try {
-        await onSubmit(pin);
-        onClose();
-      } catch (error) {
-        // Sending the same masked digits again would use up another attempt.
-        if (error.reason === 'WRONG_PIN') form.setFieldValue('pin', '', false);
-        throw error;
-      }
+      await onSubmit(pin);
+      onClose();
     },
   });
   return (

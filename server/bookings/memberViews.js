@@ -2,27 +2,34 @@
 import { getRemainingCapacity } from '../../domain/bookings/match.js';
 import { RESERVATION_GRACE_MS } from '../../domain/bookings/reservation.js';
 import { queryMemberBookings, queryReservations, queryUpcomingMatches } from '../../domain/queries/bookings.js';
+import { queryStores } from '../../domain/queries/core.js';
 
 const LIST_LIMIT = 50;
 
-/** Matches with their slots that have not started, in every store, soonest first. */
+/** Matches with their slots that have not started, in every active store, soonest first. */
 export async function listOpenMatches({ documents, now }) {
   const spec = queryUpcomingMatches({ status: 'open', fromAt: now + 1 });
-  const matches = await documents.list({ ...spec, limit: LIST_LIMIT });
-  return matches.map((match) => ({
-    id: match.id,
-    storeId: match.storeId,
-    name: match.name,
-    note: match.note,
-    slots: match.slots
-      .filter(({ startAt }) => startAt > now)
-      .map((slot) => ({
-        id: slot.id,
-        startAt: slot.startAt,
-        capacity: slot.capacity,
-        freeCount: getRemainingCapacity(slot),
-      })),
-  }));
+  const [matches, stores] = await Promise.all([
+    documents.list({ ...spec, limit: LIST_LIMIT }),
+    documents.list(queryStores()),
+  ]);
+  const activeStoreIds = stores.filter(({ active }) => active).map(({ id }) => id);
+  return matches
+    .filter(({ storeId }) => activeStoreIds.includes(storeId))
+    .map((match) => ({
+      id: match.id,
+      storeId: match.storeId,
+      name: match.name,
+      note: match.note,
+      slots: match.slots
+        .filter(({ startAt }) => startAt > now)
+        .map((slot) => ({
+          id: slot.id,
+          startAt: slot.startAt,
+          capacity: slot.capacity,
+          freeCount: getRemainingCapacity(slot),
+        })),
+    }));
 }
 
 /** The member's upcoming match bookings and table reservations, soonest first. */

@@ -5,6 +5,7 @@ import { queryStores } from '../../domain/queries/core.js';
 import { loadTiers } from '../members/loadTiers.js';
 import { deleteMemberPin, writeMemberPin } from '../members/memberPin.js';
 import { getMemberPhonePath, writeNewMember } from '../members/writeNewMember.js';
+import { assertStoreActive } from './assertStoreActive.js';
 
 /** An account gets a phone number only by proving it with a one-time code. */
 function getProvenPhone({ auth }) {
@@ -35,7 +36,7 @@ async function handleJoinHall(context, { name, pin }) {
   if (context.memberId) return { memberId: context.memberId };
   const phone = getProvenPhone(context);
   if (!phone) throw new DomainError('PHONE_SIGN_IN_NEEDED', `account ${context.auth.uid} has no phone number`);
-  if (!context.store.active) throw new DomainError('NOT_FOUND', `store ${context.store.id} is not active`);
+  assertStoreActive(context.store);
   const [existingMember, tiers] = await Promise.all([findMemberByPhone(context, phone), loadTiers(context)]);
   if (existingMember) return linkAccount(context, existingMember);
   const member = writeNewMember(context, { name, phone, tiers });

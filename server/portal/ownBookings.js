@@ -1,4 +1,3 @@
-import { DomainError } from '../../domain/errors.js';
 import { getStoreBalancesPath } from '../../domain/paths.js';
 import { ACCESS } from '../../domain/permissions.js';
 import {
@@ -13,6 +12,7 @@ import { queryStores, queryStoreTables } from '../../domain/queries/core.js';
 import { bookMatchSlot, cancelBookingRecord } from '../bookings/matchBookings.js';
 import { listMemberBookings, listOpenMatches } from '../bookings/memberViews.js';
 import { cancelReservationRecord, reserveTable } from '../bookings/reservations.js';
+import { assertStoreActive } from './assertStoreActive.js';
 
 async function handleListFreeTables({ documents }) {
   const stores = (await documents.list(queryStores())).filter((store) => store.active);
@@ -42,8 +42,14 @@ async function handleGetOwnBookings(context) {
   return { matches, ...ownBookings };
 }
 
+async function handleBookOwnMatch(context, { matchId, slotId }) {
+  const { storeId } = await context.documents.getRequired(`matches/${matchId}`);
+  assertStoreActive(await context.documents.getRequired(`stores/${storeId}`));
+  return bookMatchSlot(context, { matchId, slotId, memberId: context.memberId });
+}
+
 function handleReserveOwnTable(context, input) {
-  if (!context.store.active) throw new DomainError('NOT_FOUND', `store ${context.store.id} is not active`);
+  assertStoreActive(context.store);
   return reserveTable(context, { ...input, memberId: context.memberId });
 }
 
@@ -55,8 +61,4 @@ export const getOwnBookings = { access, schema: hallSchema, handler: handleGetOw
 export const reserveOwnTable = { access, schema: reserveOwnTableSchema, handler: handleReserveOwnTable };
 export const cancelOwnReservation = { access, schema: cancelOwnReservationSchema, handler: cancelReservationRecord };
 export const cancelOwnBooking = { access, schema: cancelOwnBookingSchema, handler: cancelBookingRecord };
-export const bookOwnMatch = {
-  access,
-  schema: bookOwnMatchSchema,
-  handler: (context, { matchId, slotId }) => bookMatchSlot(context, { matchId, slotId, memberId: context.memberId }),
-};
+export const bookOwnMatch = { access, schema: bookOwnMatchSchema, handler: handleBookOwnMatch };

@@ -14,7 +14,12 @@ async function createPortalChain() {
   const memberId = await createMember(chain);
   const actor = createActor(services, { uid: services.generateId(), token: { phone_number: MEMBER_PHONE } });
   await actor.execute('linkOwnCard', { chainId });
-  return { chain, memberId, executeAsMember: (name, input) => actor.execute(name, { chainId, storeId, ...input }) };
+  return {
+    chain,
+    memberId,
+    actor,
+    executeAsMember: (name, input) => actor.execute(name, { chainId, storeId, ...input }),
+  };
 }
 
 test('a member cannot book a slot that has started, but staff can', async () => {
@@ -37,4 +42,28 @@ test('a member with three upcoming reservations cannot make a fourth', async () 
   for (const date of ['2027-01-09', '2027-01-10', '2027-01-11']) await createReservation(chain, { date, memberId });
   const period = { date: '2027-01-12', time: '20:00', minutes: 60 };
   await assertRefused(executeAsMember('reserveOwnTable', period), 'TOO_MANY_RESERVATIONS');
+});
+
+async function createMatchInDeactivatedStore() {
+  const portal = await createPortalChain();
+  const { owner, storeId } = portal.chain;
+  const slotKey = await createMatch(portal.chain);
+  await owner.execute('updateStore', {
+    storeId,
+    name: 'Riverside',
+    openHour: 10,
+    timezone: 'Asia/Shanghai',
+    active: false,
+  });
+  return { ...portal, slotKey };
+}
+
+test('a member does not see the matches of a deactivated store', async () => {
+  const { chain, actor } = await createMatchInDeactivatedStore();
+  assert.deepEqual((await actor.query('getOwnBookings', { chainId: chain.chainId })).matches, []);
+});
+
+test('a member cannot book a match of a deactivated store', async () => {
+  const { chain, executeAsMember, slotKey } = await createMatchInDeactivatedStore();
+  await assertRefused(executeAsMember('bookOwnMatch', { ...slotKey, storeId: chain.otherStoreId }), 'NOT_FOUND');
 });

@@ -4,6 +4,7 @@ export function createFakeNetwork({ callFunction, setFirestoreOnline }) {
   const commandsLosingReply = new Set();
   const replyPromises = [];
   let isOnline = true;
+  let isClosed = false;
 
   function createNetworkError() {
     return Object.assign(new Error('network request failed'), { code: 'functions/internal' });
@@ -20,9 +21,10 @@ export function createFakeNetwork({ callFunction, setFirestoreOnline }) {
     goOnline: () => setOnline(true),
     /** The server runs the next `commandName`, and the app sees a network failure. */
     loseNextReply: (commandName) => commandsLosingReply.add(commandName),
-    /** Refuses new calls and waits for those in flight, whose timers would otherwise outlive the test. */
+    /** Waits for the calls in flight and loses their replies, so that no request or timer outlives the test. */
     close() {
       isOnline = false;
+      isClosed = true;
       return Promise.allSettled(replyPromises);
     },
     services: {
@@ -30,7 +32,7 @@ export function createFakeNetwork({ callFunction, setFirestoreOnline }) {
         if (!isOnline) throw createNetworkError();
         replyPromises.push(callFunction(name, data));
         const reply = await replyPromises.at(-1);
-        if (commandsLosingReply.delete(data.commandName)) throw createNetworkError();
+        if (isClosed || commandsLosingReply.delete(data.commandName)) throw createNetworkError();
         return reply;
       },
       networkService: {
