@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sumCounters } from '../../domain/ledger/counters.js';
 import { toCents } from '../../domain/money.js';
 import { getStoreBalancesPath } from '../../domain/paths.js';
@@ -15,6 +16,14 @@ function getBalanceCounters(session, sign) {
     heldCount: isHeld ? sign : 0,
     heldCents: isHeld ? sign * toCents(calculateSessionTotals(session, session.heldAt).amountDue) : 0,
   };
+}
+
+/** Writes only the fields that differ, and so not the lines of a bill that is being settled. */
+function updateChangedFields(documents, previous, next) {
+  const changes = Object.keys({ ...previous, ...next })
+    .filter((name) => !isDeepStrictEqual(next[name], previous[name]))
+    .map((name) => [name, next[name] ?? null]);
+  if (changes.length > 0) documents.update(`sessions/${next.id}`, Object.fromEntries(changes));
 }
 
 function saveTableState(documents, previous, next, freedAt) {
@@ -46,7 +55,8 @@ function saveCoachAssignments(documents, previous, next) {
  */
 export function saveSession({ documents, now }, previous, next, { freedAt = now } = {}) {
   const { id, ...fields } = next;
-  documents.set(`sessions/${id}`, fields);
+  if (previous) updateChangedFields(documents, previous, next);
+  else documents.set(`sessions/${id}`, fields);
   saveTableState(documents, previous, next, freedAt);
   saveCoachAssignments(documents, previous, next);
   documents.increment(
