@@ -1,36 +1,16 @@
-import { View } from 'react-native';
 import { counterSizes } from '../../lib/design/counter';
-import { radius, spacing } from '../../lib/design/tokens';
+import { spacing } from '../../lib/design/tokens';
 import { useColors } from '../../providers/ThemeProvider';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
 const STYLES = {
   tile: { flexGrow: 1, minHeight: counterSizes.goodsTileHeight, padding: spacing.xs, justifyContent: 'space-between' },
   inset: { paddingLeft: spacing.xxs / 2 },
   priceRow: { height: spacing.xl },
-  qty: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },
-  tag: {
-    minWidth: spacing.lg,
-    minHeight: spacing.lg,
-    paddingHorizontal: spacing.xxs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
 };
-
-/** Smaller than a Badge, so that it fits beside a four-digit price. */
-function TileTag({ label, color, backgroundColor, style }) {
-  return (
-    <View style={[STYLES.tag, { backgroundColor }, style]}>
-      <Text variant="tab" color={color} numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 /** Goods or a coach that one tap adds to the bill. Neither `qty` nor `badge`, `{ label, tone }`, changes its size. */
 export function QuickAddTile({ name, priceText, qty = 0, badge, ...props }) {
@@ -44,9 +24,9 @@ export function QuickAddTile({ name, priceText, qty = 0, badge, ...props }) {
         <Text variant="meta" color="muted" numberOfLines={1} fit>
           {priceText}
         </Text>
-        {badge && <TileTag label={badge.label} color={badge.tone} backgroundColor={tones[badge.tone].fill} />}
+        {badge && <Tag label={badge.label} color={badge.tone} backgroundColor={tones[badge.tone].fill} />}
       </Row>
-      {qty > 0 && <TileTag label={qty} color="onAccent" backgroundColor={accent} style={STYLES.qty} />}
+      {qty > 0 && <Tag label={qty} color="onAccent" backgroundColor={accent} isOnCorner />}
     </Card>
   );
 }

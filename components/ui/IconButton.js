@@ -1,8 +1,8 @@
-import { ActivityIndicator, View } from 'react-native';
-import { radius, sizes, spacing } from '../../lib/design/tokens';
+import { ActivityIndicator } from 'react-native';
+import { radius, sizes } from '../../lib/design/tokens';
 import { useColors, useStyles } from '../../providers/ThemeProvider';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
@@ -16,11 +16,12 @@ export function IconButton({ icon, color, badgeCount = 0, isPlain = false, ...pr
         <>
           {isBusy ? <ActivityIndicator color={colors.muted} /> : <Icon name={icon} color={color} />}
           {badgeCount > 0 && (
-            <View style={styles.badge}>
-              <Text variant="tab" color="onBadge" numberOfLines={1}>
-                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-              </Text>
-            </View>
+            <Tag
+              label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+              color="onBadge"
+              backgroundColor={colors.badge}
+              isOnCorner
+            />
           )}
         </>
       )}
@@ -36,18 +37,6 @@ function createStyles(colors) {
       borderColor: colors.border,
       borderWidth: sizes.border,
       borderRadius: radius.control,
-    },
-    badge: {
-      position: 'absolute',
-      top: -spacing.xxs,
-      right: -spacing.xxs,
-      minWidth: spacing.lg,
-      minHeight: spacing.lg,
-      paddingHorizontal: spacing.xxs,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-      backgroundColor: colors.badge,
     },
   };
 }
