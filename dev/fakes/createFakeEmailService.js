@@ -1,5 +1,5 @@
 /** Prints each message and keeps a recipient's latest in `devMessages/{address}`. */
-export function createFakeEmailService(firestore, printLine = console.log) {
+export function createFakeEmailService(firestore, printLine) {
   return {
     async send({ to, subject, text }) {
       await firestore.doc(`devMessages/${to}`).set({ subject, text });

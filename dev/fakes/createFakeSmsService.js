@@ -1,5 +1,5 @@
 /** Prints each message and keeps a recipient's latest in `devMessages/{phone}`. */
-export function createFakeSmsService(firestore, printLine = console.log) {
+export function createFakeSmsService(firestore, printLine) {
   return {
     isConfigured: () => true,
     async send({ to, text }) {
